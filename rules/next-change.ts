@@ -1,0 +1,23 @@
+import { addDays } from 'date-fns/addDays';
+import { min } from 'date-fns/min';
+import { startOfDay } from 'date-fns/startOfDay';
+import type { FocusSession } from '@/types/focus';
+import type { OpenReminder } from '@/types/reminder';
+import { focusEndsAt } from './focus';
+import { overdueFrom } from './occurrences';
+import { fromWallTime } from './time';
+
+/** The next moment at which the clock alone changes something, midnight at the latest. */
+export function nextChangeAt(
+  reminders: OpenReminder[],
+  focusSession: FocusSession | null,
+  now: Date,
+): Date {
+  const times = [startOfDay(addDays(now, 1))];
+  if (focusSession?.state === 'running') times.push(focusEndsAt(focusSession));
+  for (const { current, next } of reminders) {
+    times.push(overdueFrom(current));
+    if (next) times.push(fromWallTime(next.dueAt));
+  }
+  return min(times.filter((time) => time.getTime() > now.getTime()));
+}

@@ -1,0 +1,48 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { ReminderFields, RepeatRule } from '@/types/reminder';
+import type { WallTime } from '@/types/time';
+import { dayOf, fromWallTime, timeOfDayOf, wallTimeOn } from './time';
+
+/** The first time later than `after` at which a repeat that begins at `start` is due. */
+export function nextDueTime(rule: RepeatRule, start: WallTime, after: Date): WallTime {
+  const firstDay = dayOf(start);
+  // Look from the day before: a spring gap at midnight pushes its due time into the next day.
+  const firstOffset = Math.max(0, differenceInCalendarDays(after, firstDay) - 1);
+
+  for (let offset = firstOffset; ; offset++) {
+    if (!repeatsOn(rule, firstDay, offset)) continue;
+    const dueAt = wallTimeOn(addDays(firstDay, offset), timeOfDayOf(start));
+    if (fromWallTime(dueAt) > after) return dueAt;
+  }
+}
+
+/** A reminder's repeats later than `after`, up to and including `until`. */
+export function repeatsBetween(
+  { repeatRule, dueAt }: Pick<ReminderFields, 'repeatRule' | 'dueAt'>,
+  after: Date,
+  until: Date,
+): Date[] {
+  if (!repeatRule) return [];
+  const times: Date[] = [];
+  let time = fromWallTime(nextDueTime(repeatRule, dueAt, after));
+  while (time <= until) {
+    times.push(time);
+    time = fromWallTime(nextDueTime(repeatRule, dueAt, time));
+  }
+  return times;
+}
+
+function repeatsOn(rule: RepeatRule, firstDay: Date, daysLater: number): boolean {
+  const weekday = (firstDay.getDay() + daysLater) % 7;
+  switch (rule.kind) {
+    case 'daily':
+      return true;
+    case 'weekdays':
+      return weekday >= 1 && weekday <= 5;
+    case 'weekly':
+      return rule.daysOfWeek.includes(weekday);
+    case 'everyN':
+      return daysLater % rule.everyN === 0;
+  }
+}

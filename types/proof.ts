@@ -1,0 +1,14 @@
+import type { Instant } from './time';
+
+export type ProofSource = 'camera' | 'library';
+
+export interface Proof {
+  id: string;
+  occurrenceId: string;
+  /** Relative to the documents folder, whose own path changes with app updates. */
+  fileUri: string;
+  width: number;
+  height: number;
+  capturedAt: Instant;
+  source: ProofSource;
+}

@@ -1,0 +1,7 @@
+export interface Settings {
+  defaultSnoozeMin: number;
+  defaultAlertIntervalMin: number;
+  diagnosticsOn: boolean;
+  ratingPromptShown: boolean;
+  onboardingDone: boolean;
+}
