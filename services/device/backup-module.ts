@@ -1,0 +1,4 @@
+/** Declared in `modules/BackupModule.swift`. */
+export interface BackupModule {
+  excludeData(): Promise<void>;
+}

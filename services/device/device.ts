@@ -1,0 +1,18 @@
+/** The small things that Dogged asks of the phone itself. */
+export interface Device {
+  newId(): string;
+  /** The system's zone. `Date` may still be using the one that the app was launched in. */
+  zone(): string;
+  uses24HourClock(): boolean;
+  /** Day 0 is Sunday. */
+  firstWeekday(): number;
+  onForeground(listener: () => unknown): void;
+  /** Calls back with the present state, then on each change. Returns a function that stops. */
+  watchOnline(listener: (online: boolean) => void): () => void;
+  reloadJavaScript(): Promise<void>;
+  openSettings(): Promise<void>;
+  requestRating(): Promise<void>;
+  /** Opens the share sheet, and resolves to whether the text was sent. */
+  share(text: string): Promise<boolean>;
+  excludeDataFromBackups(): Promise<void>;
+}
