@@ -1,0 +1,7 @@
+const screenTimeTarget = require('../screen-time-target');
+
+module.exports = screenTimeTarget({
+  type: 'shield-config',
+  name: 'DoggedShieldLook',
+  bundleIdentifier: '.shield-look',
+});
