@@ -17,3 +17,12 @@ export interface Range {
 export const SNOOZE_MINUTES: Range = { min: 1, max: 240 };
 export const FOCUS_MINUTES: Range = { min: 5, max: 240 };
 export const REPEAT_EVERY_DAYS: Range = { min: 1, max: 365 };
+
+/** iOS holds 64 pending notifications, and silently drops the oldest beyond that. */
+export const MAX_PENDING_ALERTS = 60;
+export const MAX_ALERTS_PER_OCCURRENCE = 20;
+
+/** Above this many apps, categories or sites in all, iOS silently shields nothing. */
+export const MAX_SHIELDED_PER_KIND = 50;
+/** Device Activity monitors at most this many intervals. */
+export const MAX_WAKE_UPS = 20;

@@ -1,15 +1,19 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { max } from 'date-fns/max';
 import type { Occurrence, OpenReminder, Reminder } from '@/types/reminder';
-import type { WallTime } from '@/types/time';
+import type { Moment, WallTime } from '@/types/time';
 import { nextDueTime, repeatsBetween } from './repeats';
-import { fromWallTime } from './time';
+import { fromWallTime, wallTimeOn } from './time';
 
 type NewId = () => string;
 
 /** When an open occurrence is, or was, overdue from: its snooze's end, or else its due time. */
-export function overdueFrom({ snoozedUntil, dueAt }: Occurrence): Date {
-  return snoozedUntil ? new Date(snoozedUntil) : fromWallTime(dueAt);
+export function overdueMoment({ snoozedUntil, dueAt }: Occurrence): Moment {
+  return snoozedUntil ?? dueAt;
+}
+
+export function overdueFrom(occurrence: Occurrence): Date {
+  return new Date(overdueMoment(occurrence));
 }
 
 export function openStateAt(
@@ -22,6 +26,10 @@ export function openStateAt(
 
 export function hasComeDue(occurrence: Occurrence, now: Date): boolean {
   return openStateAt(occurrence, now) !== 'scheduled';
+}
+
+export function isDueAfterToday({ dueAt }: Occurrence, now: Date): boolean {
+  return dueAt > wallTimeOn(now, '23:59');
 }
 
 /** How many due times have gone by unanswered, the current one included. */

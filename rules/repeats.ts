@@ -33,16 +33,18 @@ export function repeatsBetween(
   return times;
 }
 
-function repeatsOn(rule: RepeatRule, firstDay: Date, daysLater: number): boolean {
-  const weekday = (firstDay.getDay() + daysLater) % 7;
+export function weekdaysOf(rule: Exclude<RepeatRule, { kind: 'everyN' }>): number[] {
   switch (rule.kind) {
     case 'daily':
-      return true;
+      return [0, 1, 2, 3, 4, 5, 6];
     case 'weekdays':
-      return weekday >= 1 && weekday <= 5;
+      return [1, 2, 3, 4, 5];
     case 'weekly':
-      return rule.daysOfWeek.includes(weekday);
-    case 'everyN':
-      return daysLater % rule.everyN === 0;
+      return rule.daysOfWeek;
   }
+}
+
+function repeatsOn(rule: RepeatRule, firstDay: Date, daysLater: number): boolean {
+  if (rule.kind === 'everyN') return daysLater % rule.everyN === 0;
+  return weekdaysOf(rule).includes((firstDay.getDay() + daysLater) % 7);
 }

@@ -30,3 +30,8 @@ export function dayOf(time: WallTime): Date {
 export function toWholeSecond(time: Date): Date {
   return new Date(time.getTime() - time.getUTCMilliseconds());
 }
+
+/** For pickers and formatting. No zone changes its clocks on this day, so every time exists. */
+export function fromTimeOfDay(timeOfDay: TimeOfDay): Date {
+  return fromWallTime(`2026-01-15T${timeOfDay}`);
+}

@@ -15,3 +15,10 @@ export interface AppSet extends Selection {
   /** Losing Screen Time access voids every token, so the apps have to be chosen again. */
   needsPick: boolean;
 }
+
+/** Something that keeps an app set from being deleted. */
+export interface AppSetUse {
+  kind: 'reminder' | 'template' | 'focus';
+  id: string;
+  name: string;
+}

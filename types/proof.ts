@@ -12,3 +12,12 @@ export interface Proof {
   capturedAt: Instant;
   source: ProofSource;
 }
+
+/** A photo that has been taken or picked, and not yet submitted. */
+export interface DraftPhoto {
+  uri: string;
+  source: ProofSource;
+  capturedAt: Instant;
+}
+
+export type StoredPhoto = Pick<Proof, 'fileUri' | 'width' | 'height'>;

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import type { SelectionCounts } from '@/types/app-set';
 
 const NEARBY_DAYS: Partial<Record<number, string>> = {
   [-1]: 'yesterday',
@@ -48,4 +49,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "3 apps, 1 category". */
+export function formatSelection({ appCount, categoryCount, siteCount }: SelectionCounts): string {
+  const parts = [
+    appCount > 0 && formatCount(appCount, 'app'),
+    categoryCount > 0 && formatCount(categoryCount, 'category', 'categories'),
+    siteCount > 0 && formatCount(siteCount, 'website'),
+  ];
+  return parts.filter(Boolean).join(', ');
 }

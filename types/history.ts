@@ -1,0 +1,12 @@
+import type { Instant } from './time';
+
+/** A completion, or an occurrence that was skipped after it came due. */
+export interface HistoryEntry {
+  occurrenceId: string;
+  title: string;
+  state: 'completed' | 'skipped';
+  loggedAt: Instant;
+  lateMin: number | null;
+  proofId: string | null;
+  fileUri: string | null;
+}
