@@ -1,10 +1,10 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import type { ReminderFields, ReminderOptions, RepeatRule } from '@/types/reminder';
+import type { OpenReminder, ReminderFields, ReminderOptions, RepeatRule } from '@/types/reminder';
 import type { Settings } from '@/types/settings';
 import type { TemplateFields } from '@/types/template';
 import type { WallTime } from '@/types/time';
 import { nextDueTime } from './repeats';
-import { fromWallTime, toWallTime, wallTimeOn } from './time';
+import { fromWallTime, timeOfDayOf, toWallTime, wallTimeOn } from './time';
 
 const SHORTEST_NOTICE_MIN = 10;
 
@@ -31,7 +31,21 @@ export function reminderFromTemplate(template: TemplateFields, now: Date): Remin
   return { ...optionsOf(template), dueAt: nextDueTime(startDays, wallTimeOn(now, timeOfDay), now) };
 }
 
-export function optionsOf(source: ReminderOptions): ReminderOptions {
+export function templateFromReminder(reminder: ReminderFields): TemplateFields {
+  return {
+    ...optionsOf(reminder),
+    name: reminder.title,
+    category: 'routine',
+    timeOfDay: timeOfDayOf(reminder.dueAt),
+  };
+}
+
+/** A repeat is edited from its current date, not from the one on which it began. */
+export function fieldsToEdit({ reminder, current }: OpenReminder): ReminderFields {
+  return { ...optionsOf(reminder), dueAt: current.dueAt };
+}
+
+function optionsOf(source: ReminderOptions): ReminderOptions {
   return {
     title: source.title,
     notes: source.notes,

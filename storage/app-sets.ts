@@ -11,3 +11,11 @@ export function listAppSets(db: Database): AppSet[] {
     .all<Row<AppSet>>('SELECT * FROM appSets ORDER BY name COLLATE NOCASE')
     .map((row) => ({ ...row, needsPick: row.needsPick === 1 }));
 }
+
+export function removeAppSet(db: Database, id: string): void {
+  db.run('DELETE FROM appSets WHERE id = ?', [id]);
+}
+
+export function markAllNeedPick(db: Database): void {
+  db.run('UPDATE appSets SET needsPick = 1 WHERE needsPick = 0');
+}

@@ -7,7 +7,15 @@ export function saveOccurrence(db: Database, occurrence: Occurrence): void {
   saveRow(db, 'occurrences', { ...occurrence, notificationIds });
 }
 
-export function deleteOccurrence(db: Database, id: string): void {
+export function saveAlertRecord(
+  db: Database,
+  { id, notificationIds, alertCount }: Pick<Occurrence, 'id' | 'notificationIds' | 'alertCount'>,
+): void {
+  const sql = 'UPDATE occurrences SET notificationIds = ?, alertCount = ? WHERE id = ?';
+  db.run(sql, [JSON.stringify(notificationIds), alertCount, id]);
+}
+
+export function removeOccurrence(db: Database, id: string): void {
   db.run('DELETE FROM occurrences WHERE id = ?', [id]);
 }
 

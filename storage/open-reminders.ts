@@ -31,7 +31,7 @@ export function countOpenReminders(db: Database): number {
 function selectOpenReminders(db: Database, condition: string, params: SqlValue[]): OpenReminder[] {
   const matching = `FROM ${OPEN_OCCURRENCES} AND ${condition}`;
   const occurrences = db
-    .all<Row<Occurrence>>(`SELECT * ${matching} ORDER BY dueAt, rowid`, params)
+    .all<Row<Occurrence>>(`SELECT * ${matching} ORDER BY dueAt, reminderId`, params)
     .map(occurrenceFromRow);
   const reminderRows = db.all<Row<Reminder>>(
     `SELECT * FROM reminders WHERE id IN (SELECT reminderId ${matching})`,

@@ -10,7 +10,7 @@ const MAX_UNITS_PER_CHARACTER = 16;
 export function singleLine(maxLength: number, whenEmpty: string): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
-    v.transform((text) => text.replace(/[\s\u200b]+/g, ' ')),
+    v.transform((text) => text.replace(/[\s\0-\x1f\u200b]+/g, ' ')),
     freeText(maxLength),
     v.nonEmpty(whenEmpty),
   );

@@ -1,10 +1,11 @@
 import type { ComponentType } from 'react';
+import type { Palette } from '@/constants/colors';
 
 export interface DateFieldProps {
   label: string;
   mode: 'date' | 'time';
   value: Date;
-  accentColor: string;
+  colors: Palette;
   onChange(value: Date): void;
 }
 

@@ -3,9 +3,8 @@ export interface Device {
   newId(): string;
   /** The system's zone. `Date` may still be using the one that the app was launched in. */
   zone(): string;
-  uses24HourClock(): boolean;
   /** Day 0 is Sunday. */
-  firstWeekday(): number;
+  calendarHabits(): { uses24HourClock: boolean; firstWeekday: number };
   onForeground(listener: () => unknown): void;
   /** Calls back with the present state, then on each change. Returns a function that stops. */
   watchOnline(listener: (online: boolean) => void): () => void;

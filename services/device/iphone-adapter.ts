@@ -11,9 +11,11 @@ export function createIphoneDevice(backup: BackupModule): Device {
   return {
     newId: randomUUID,
     zone: () => getCalendars()[0].timeZone ?? '',
-    uses24HourClock: () => getCalendars()[0].uses24hourClock === true,
-    // expo-localization counts from Sunday as 1.
-    firstWeekday: () => (getCalendars()[0].firstWeekday ?? 1) - 1,
+    calendarHabits() {
+      const [{ uses24hourClock, firstWeekday }] = getCalendars();
+      // expo-localization counts from Sunday as 1.
+      return { uses24HourClock: uses24hourClock === true, firstWeekday: (firstWeekday ?? 1) - 1 };
+    },
     onForeground(listener) {
       AppState.addEventListener('change', (state) => {
         if (state === 'active') listener();

@@ -1,0 +1,5 @@
+import type { WidgetSnapshot } from '@/types/widget';
+
+export interface Widgets {
+  publish(snapshot: WidgetSnapshot): Promise<void>;
+}
