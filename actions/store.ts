@@ -1,0 +1,97 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AppSet } from '@/types/app-set';
+import type { FocusSession } from '@/types/focus';
+import type { Permission } from '@/types/permission';
+import type { OpenReminder } from '@/types/reminder';
+import type { Settings } from '@/types/settings';
+import type { CachedEntitlement } from '@/types/subscription';
+import type { TemplateFields } from '@/types/template';
+
+/** Work that the app does unasked. */
+export type Job =
+  | 'reading'
+  | 'saving'
+  | 'alerts'
+  | 'blocking'
+  | 'liveActivities'
+  | 'widgets'
+  | 'photos'
+  | 'backups'
+  | 'subscription'
+  | 'diagnostics';
+
+/** A short confirmation that leaves by itself. */
+export interface Notice {
+  text: string;
+  undo?: () => void;
+}
+
+/** Why something that the user asked for did not happen. */
+export interface Problem {
+  text: string;
+  retry?: () => void;
+}
+
+export interface State {
+  /** When the rows were last brought up to the clock. A new value also means they may differ. */
+  now: Date;
+  uses24HourClock: boolean;
+  firstWeekday: number;
+  /** Earliest due first. */
+  reminders: OpenReminder[];
+  /** Completed a moment ago, and still shown in place so that a second tap hits nothing. */
+  justCompleted: OpenReminder[];
+  appSets: AppSet[];
+  focusSession: FocusSession | null;
+  settings: Settings;
+  entitlement: CachedEntitlement | null;
+  /** Null until iOS has answered. */
+  notificationAccess: Permission | null;
+  screenTimeAccess: Permission | null;
+  /** What iOS really holds, read back after each sync. */
+  pendingAlertIds: string[];
+  /** The error of each job whose last run failed. */
+  failedJobs: Partial<Record<Job, string>>;
+  hasCrashReports: boolean;
+  /** What "Save as template" hands to Template Editor, which keeps the user's text out of links. */
+  templateDraft: TemplateFields | null;
+  notice: Notice | null;
+  problem: Problem | null;
+  /** The route that a tapped notification leads to, until it has been opened. */
+  routeToOpen: string | null;
+  /** The system's zone is no longer the one that `Date` uses. */
+  zoneIsStale: boolean;
+  /** How many editors and Proof Captures are open. */
+  openDrafts: number;
+}
+
+export type Store = StoreApi<State>;
+
+export function createAppStore(initial: Pick<State, 'now' | 'settings' | 'entitlement'>): Store {
+  return createStore<State>(() => ({
+    ...initial,
+    uses24HourClock: true,
+    firstWeekday: 0,
+    reminders: [],
+    justCompleted: [],
+    appSets: [],
+    focusSession: null,
+    notificationAccess: null,
+    screenTimeAccess: null,
+    pendingAlertIds: [],
+    failedJobs: {},
+    hasCrashReports: false,
+    templateDraft: null,
+    notice: null,
+    problem: null,
+    routeToOpen: null,
+    zoneIsStale: false,
+    openDrafts: 0,
+  }));
+}
+
+/** Whether a hold on this set really shields its apps. Nothing may claim a block otherwise. */
+export function canBlock(state: State, appSetId: string | null): boolean {
+  if (state.screenTimeAccess !== 'granted' || 'blocking' in state.failedJobs) return false;
+  return state.appSets.some(({ id, needsPick }) => id === appSetId && !needsPick);
+}
