@@ -1,0 +1,47 @@
+import { useSyncExternalStore } from 'react';
+import { formatDayAndTime, formatTime } from '@/utils/format';
+import { useApp, useAppState } from './use-app';
+
+/** Several times a second, so that a countdown never seems to skip one. */
+const TICK_MS = 250;
+
+const listeners = new Set<() => void>();
+let ticker: ReturnType<typeof setInterval> | undefined;
+
+function subscribe(listener: () => void): () => void {
+  if (listeners.size === 0)
+    ticker = setInterval(() => listeners.forEach((tick) => tick()), TICK_MS);
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) clearInterval(ticker);
+  };
+}
+
+/** A value read off the clock. The caller renders again only when the value changes. */
+export function useClock<Value extends string | number | boolean>(
+  read: (now: Date) => Value,
+): Value {
+  const { clock } = useApp().services;
+  return useSyncExternalStore(subscribe, () => read(clock.now()));
+}
+
+export interface TimeFormats {
+  time(at: Date): string;
+  dayAndTime(at: Date): string;
+}
+
+export function useTimeFormats(): TimeFormats {
+  const now = useAppState((state) => state.now);
+  const uses24HourClock = useAppState((state) => state.uses24HourClock);
+  return {
+    time: (at) => formatTime(at, uses24HourClock),
+    dayAndTime: (at) => formatDayAndTime(at, now, uses24HourClock),
+  };
+}
+
+/** The seven day numbers, from the one that starts the user's week. */
+export function useWeek(): number[] {
+  const firstWeekday = useAppState((state) => state.firstWeekday);
+  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
+}
