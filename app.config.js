@@ -44,8 +44,9 @@ module.exports = {
   // Compiles modules/ into the app target, where it can see targets/_shared.
   experiments: { inlineModules: { watchedDirectories: ['modules'] } },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     '@bacons/apple-targets',
+    './targets/keep-screen-time-out-of-widget',
     // Without scene support, an app built with Xcode 27 crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [

@@ -5,7 +5,7 @@ const path = require('node:path');
 const plist = require('@expo/plist').default;
 const { IOSConfig } = require('expo/config-plugins');
 
-const { getPbxproj, getBuildConfigurationsForListId, unquote } = IOSConfig.XcodeUtils;
+const { getPbxproj, getBuildConfigurationsForListId, isNotComment, unquote } = IOSConfig.XcodeUtils;
 
 const REPOSITORY = path.resolve(__dirname, '../..');
 const INPUTS = ['app.config.js', 'package.json', 'assets', 'modules', 'targets'];
@@ -46,16 +46,13 @@ function runTool(root, tool, args) {
   });
 }
 
-/** Each target's name, source folders and build settings. */
+/** Each target's name, its files from `modules` and `targets`, and its build settings. */
 function readTargets(root) {
   const project = getPbxproj(root);
-  const groups = project.hash.project.objects.PBXFileSystemSynchronizedRootGroup;
 
-  return IOSConfig.Target.getNativeTargets(project).map(([, target]) => ({
+  return IOSConfig.Target.getNativeTargets(project).map(([id, target]) => ({
     name: unquote(target.name),
-    folders: target.fileSystemSynchronizedGroups.map(({ value }) =>
-      path.basename(unquote(groups[value].path)),
-    ),
+    files: readMembers(project.hash.project.objects, id),
     setting(key) {
       const builds = getBuildConfigurationsForListId(project, target.buildConfigurationList);
       const [debug, release] = builds.map(([, build]) => unquote(String(build.buildSettings[key])));
@@ -63,6 +60,26 @@ function readTargets(root) {
       return release;
     },
   }));
+}
+
+/** An exception takes a file out of a target that owns its folder, and adds it to any other. */
+function readMembers(objects, targetId) {
+  const owned = objects.PBXNativeTarget[targetId].fileSystemSynchronizedGroups;
+  const groups = Object.entries(objects.PBXFileSystemSynchronizedRootGroup).filter(isNotComment);
+
+  return groups.flatMap(([id, group]) => {
+    // A path starts from targets/ or from its sibling ios/.
+    const folder = path.join('targets', unquote(group.path));
+    const isOwned = owned.some(({ value }) => value === id);
+    const exceptions = (group.exceptions ?? [])
+      .map(({ value }) => objects.PBXFileSystemSynchronizedBuildFileExceptionSet[value])
+      .filter(({ target }) => target === targetId)
+      .flatMap(({ membershipExceptions }) => membershipExceptions)
+      .map((file) => path.join(folder, unquote(file)));
+    return listFolder(folder).filter(
+      (file) => path.extname(file) !== '' && isOwned !== exceptions.includes(file),
+    );
+  });
 }
 
 /** The paths of the files and folders under one of the project's folders. */

@@ -4,30 +4,40 @@ const { describe, test } = require('node:test');
 const { BUNDLE_ID, TEAM_ID, listFolder, prebuild, readSource } = require('./prebuild');
 
 const APP_GROUP = { 'com.apple.security.application-groups': [`group.${BUNDLE_ID}`] };
-const SCREEN_TIME = { ...APP_GROUP, 'com.apple.developer.family-controls': true };
+const FAMILY_CONTROLS = 'com.apple.developer.family-controls';
+const SCREEN_TIME = { ...APP_GROUP, [FAMILY_CONTROLS]: true };
+
+const importsScreenTime = (file) =>
+  /\bimport (FamilyControls|ManagedSettings|DeviceActivity)/.test(readSource(file));
 
 const APP = {
+  name: 'Dogged',
   folder: 'modules',
   sources: ['modules', 'targets/widget/_shared'],
   entitlements: { ...SCREEN_TIME, 'com.apple.developer.usernotifications.time-sensitive': true },
 };
 const WIDGET = {
+  name: 'DoggedWidget',
   folder: 'widget',
   entitlements: APP_GROUP,
+  leavesOut: importsScreenTime,
   point: 'com.apple.widgetkit-extension',
 };
 const SCREEN_TIME_EXTENSIONS = [
   {
+    name: 'DoggedMonitor',
     folder: 'monitor',
     point: 'com.apple.deviceactivity.monitor-extension',
     superclass: 'DeviceActivityMonitor',
   },
   {
+    name: 'DoggedShieldLook',
     folder: 'shield-look',
     point: 'com.apple.ManagedSettingsUI.shield-configuration-service',
     superclass: 'ShieldConfigurationDataSource',
   },
   {
+    name: 'DoggedShieldAction',
     folder: 'shield-action',
     point: 'com.apple.ManagedSettings.shield-action-service',
     superclass: 'ShieldActionDelegate',
@@ -37,8 +47,8 @@ const EXTENSIONS = [WIDGET, ...SCREEN_TIME_EXTENSIONS];
 
 const { root, targets, readPlist } = prebuild();
 
-const targetOf = (folder) => targets.find(({ folders }) => folders.includes(folder));
-const extensionInfo = (folder) => readPlist(targetOf(folder).setting('INFOPLIST_FILE')).NSExtension;
+const targetOf = (name) => targets.find((target) => target.name === name);
+const extensionInfo = (name) => readPlist(targetOf(name).setting('INFOPLIST_FILE')).NSExtension;
 const swiftFiles = (folder) => listFolder(folder).filter((file) => file.endsWith('.swift'));
 const swiftOf = (folder) => swiftFiles(`targets/${folder}`).map(readSource).join('\n');
 const repeated = (names) => names.filter((name, index) => names.indexOf(name) !== index);
@@ -51,10 +61,12 @@ test('prebuild has no files to add beside the sources', () => {
   assert.deepEqual(listFolder('targets', root), listFolder('targets'));
 });
 
-for (const { folder, entitlements, sources = [`targets/${folder}`] } of [APP, ...EXTENSIONS]) {
+for (const expected of [APP, ...EXTENSIONS]) {
+  const { name, folder, entitlements, leavesOut, sources = [`targets/${folder}`] } = expected;
+
   describe(`the target that builds ${folder}`, () => {
-    const target = targetOf(folder);
-    const files = [...sources, 'targets/_shared'].flatMap(swiftFiles);
+    const target = targetOf(name);
+    const { files } = target;
 
     test('has its entitlements and no others', () => {
       assert.deepEqual({ ...readPlist(target.setting('CODE_SIGN_ENTITLEMENTS')) }, entitlements);
@@ -68,8 +80,14 @@ for (const { folder, entitlements, sources = [`targets/${folder}`] } of [APP, ..
       assert.equal(target.setting('DEVELOPMENT_TEAM'), TEAM_ID);
     });
 
-    test('compiles its own Swift and the shared Swift', () => {
-      assert.deepEqual(target.folders.toSorted(), ['_shared', folder]);
+    test('takes its own Swift, the shared Swift and no other file', () => {
+      const swift = [...sources, 'targets/_shared'].flatMap(swiftFiles);
+
+      assert.deepEqual(files.toSorted(), swift.filter((file) => !leavesOut?.(file)).toSorted());
+    });
+
+    test('links Screen Time only with the entitlement for it', () => {
+      assert.equal(files.some(importsScreenTime), FAMILY_CONTROLS in entitlements);
     });
 
     test('has no two Swift files of one name', () => {
@@ -84,27 +102,30 @@ for (const { folder, entitlements, sources = [`targets/${folder}`] } of [APP, ..
   });
 }
 
-for (const { folder, point } of EXTENSIONS) {
+for (const { name, folder, point } of EXTENSIONS) {
   test(`${folder} plugs into its extension point`, () => {
-    assert.equal(extensionInfo(folder).NSExtensionPointIdentifier, point);
+    assert.equal(extensionInfo(name).NSExtensionPointIdentifier, point);
   });
 
   test(`${folder} finds the app group by dropping the last part of its bundle id`, () => {
-    const parts = targetOf(folder).setting('PRODUCT_BUNDLE_IDENTIFIER').split('.');
+    const parts = targetOf(name).setting('PRODUCT_BUNDLE_IDENTIFIER').split('.');
 
     assert.equal(parts.slice(0, -1).join('.'), BUNDLE_ID);
   });
 }
 
-for (const { folder, superclass } of SCREEN_TIME_EXTENSIONS) {
+for (const { name, folder, superclass } of SCREEN_TIME_EXTENSIONS) {
   test(`${folder} declares the principal class that its Info.plist names`, () => {
-    const name = swiftOf(folder).match(new RegExp(`class (\\w+): ${superclass}\\b`))?.[1];
+    const declared = swiftOf(folder).match(new RegExp(`class (\\w+): ${superclass}\\b`))?.[1];
 
-    assert.equal(extensionInfo(folder).NSExtensionPrincipalClass, `$(PRODUCT_MODULE_NAME).${name}`);
+    assert.equal(
+      extensionInfo(name).NSExtensionPrincipalClass,
+      `$(PRODUCT_MODULE_NAME).${declared}`,
+    );
   });
 }
 
 test('the widget starts from a widget bundle instead of a principal class', () => {
-  assert.equal(extensionInfo('widget').NSExtensionPrincipalClass, undefined);
+  assert.equal(extensionInfo(WIDGET.name).NSExtensionPrincipalClass, undefined);
   assert.match(swiftOf('widget'), /@main\s+struct \w+: WidgetBundle/);
 });
