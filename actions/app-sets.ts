@@ -3,8 +3,6 @@ import { isHoldActive, planHolds } from '@/rules/holds';
 import { appSetNameSchema } from '@/rules/schemas/app-set';
 import { validated } from '@/rules/schemas/basics';
 import { listAppSets, removeAppSet, saveAppSet } from '@/storage/app-sets';
-import { findActiveSession } from '@/storage/focus-sessions';
-import { listOpenReminders } from '@/storage/open-reminders';
 import { listTemplates } from '@/storage/templates';
 import type { AppSet, AppSetUse, Selection } from '@/types/app-set';
 import { Refusal } from '@/utils/errors';
@@ -54,12 +52,12 @@ export function deleteAppSet(app: App, id: string): void {
   commit(app, () => removeAppSet(app.db, id));
 }
 
-export function usesOfAppSet({ db }: App, appSetId: string): AppSetUse[] {
+export function usesOfAppSet({ db, store }: App, appSetId: string): AppSetUse[] {
   const uses: AppSetUse[] = [];
-  const session = findActiveSession(db);
+  const { reminders, focusSession: session } = store.getState();
   if (session?.appSetId === appSetId)
     uses.push({ kind: 'focus', id: session.id, name: 'The current session' });
-  for (const { reminder } of listOpenReminders(db)) {
+  for (const { reminder } of reminders) {
     if (reminder.blockAppSetId === appSetId)
       uses.push({ kind: 'reminder', id: reminder.id, name: reminder.title });
   }

@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { min } from 'date-fns/min';
 import { startOfDay } from 'date-fns/startOfDay';
 import type { FocusSession } from '@/types/focus';
 import type { OpenReminder } from '@/types/reminder';
@@ -19,5 +18,6 @@ export function nextChangeAt(
     times.push(overdueFrom(current));
     if (next) times.push(fromWallTime(next.dueAt));
   }
-  return min(times.filter((time) => time.getTime() > now.getTime()));
+  const coming = times.map((time) => time.getTime()).filter((time) => time > now.getTime());
+  return new Date(coming.reduce((soonest, time) => Math.min(soonest, time)));
 }

@@ -1,15 +1,15 @@
 import type { Database } from '@/services/database/database';
 import type { AppSet } from '@/types/app-set';
-import { saveRow, type Row } from './sql';
+import { saveRecord } from './sql';
 
 export function saveAppSet(db: Database, appSet: AppSet): void {
-  saveRow(db, 'appSets', { ...appSet, needsPick: Number(appSet.needsPick) });
+  saveRecord(db, 'appSets', appSet);
 }
 
 export function listAppSets(db: Database): AppSet[] {
   return db
-    .all<Row<AppSet>>('SELECT * FROM appSets ORDER BY name COLLATE NOCASE')
-    .map((row) => ({ ...row, needsPick: row.needsPick === 1 }));
+    .all<AppSet>('SELECT * FROM appSets ORDER BY name COLLATE NOCASE')
+    .map((row) => ({ ...row, needsPick: Boolean(row.needsPick) }));
 }
 
 export function removeAppSet(db: Database, id: string): void {

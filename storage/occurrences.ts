@@ -1,10 +1,23 @@
 import type { Database } from '@/services/database/database';
 import type { Occurrence } from '@/types/reminder';
-import { saveRow, type Row } from './sql';
+import { saveRecord, selectRecords } from './sql';
+
+export const OCCURRENCE_JSON = `json_object(
+  'id', occurrences.id,
+  'reminderId', reminderId,
+  'dueAt', occurrences.dueAt,
+  'state', state,
+  'snoozedUntil', snoozedUntil,
+  'completedAt', completedAt,
+  'lateMin', lateMin,
+  'loggedAt', loggedAt,
+  'notificationIds', json(notificationIds),
+  'proofId', proofId,
+  'alertCount', alertCount
+)`;
 
 export function saveOccurrence(db: Database, occurrence: Occurrence): void {
-  const notificationIds = JSON.stringify(occurrence.notificationIds);
-  saveRow(db, 'occurrences', { ...occurrence, notificationIds });
+  saveRecord(db, 'occurrences', occurrence);
 }
 
 export function saveAlertRecord(
@@ -21,15 +34,7 @@ export function removeOccurrence(db: Database, id: string): void {
 
 /** The reminder's latest entry in History. */
 export function findLastLogged(db: Database, reminderId: string): Occurrence | undefined {
-  return db
-    .all<Row<Occurrence>>(
-      `SELECT * FROM occurrences WHERE reminderId = ? AND loggedAt IS NOT NULL
-       ORDER BY loggedAt DESC, rowid DESC LIMIT 1`,
-      [reminderId],
-    )
-    .map(occurrenceFromRow)[0];
-}
-
-export function occurrenceFromRow(row: Row<Occurrence>): Occurrence {
-  return { ...row, notificationIds: JSON.parse(row.notificationIds) };
+  const clauses = `FROM occurrences WHERE reminderId = ? AND loggedAt IS NOT NULL
+    ORDER BY loggedAt DESC, rowid DESC LIMIT 1`;
+  return selectRecords<Occurrence>(db, OCCURRENCE_JSON, clauses, [reminderId])[0];
 }

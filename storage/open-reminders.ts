@@ -1,11 +1,12 @@
 import type { Database, SqlValue } from '@/services/database/database';
 import type { Occurrence, OpenReminder, Reminder } from '@/types/reminder';
-import { occurrenceFromRow } from './occurrences';
-import { reminderFromRow } from './reminders';
-import type { Row } from './sql';
+import { OCCURRENCE_JSON } from './occurrences';
+import { REMINDER_JSON } from './reminders';
+import { selectRecords } from './sql';
 
-/** Naming the index keeps the cost of these queries independent of the size of History. */
-const OPEN_OCCURRENCES = `occurrences INDEXED BY openOccurrences
+/** The named index, read first, keeps the cost independent of the size of History. */
+const FROM_OPEN = `FROM occurrences INDEXED BY openOccurrences
+  CROSS JOIN reminders ON reminders.id = reminderId
   WHERE state NOT IN ('completed', 'skipped')`;
 
 /** Earliest due first. */
@@ -24,24 +25,20 @@ export function findByCurrentOccurrence(db: Database, id: string): OpenReminder 
 }
 
 export function countOpenReminders(db: Database): number {
-  const sql = `SELECT count(DISTINCT reminderId) AS count FROM ${OPEN_OCCURRENCES}`;
-  return db.all<{ count: number }>(sql)[0].count;
+  return db.all<{ count: number }>(`SELECT count(DISTINCT reminderId) AS count ${FROM_OPEN}`)[0]
+    .count;
 }
 
 function selectOpenReminders(db: Database, condition: string, params: SqlValue[]): OpenReminder[] {
-  const matching = `FROM ${OPEN_OCCURRENCES} AND ${condition}`;
-  const occurrences = db
-    .all<Row<Occurrence>>(`SELECT * ${matching} ORDER BY dueAt, reminderId`, params)
-    .map(occurrenceFromRow);
-  const reminderRows = db.all<Row<Reminder>>(
-    `SELECT * FROM reminders WHERE id IN (SELECT reminderId ${matching})`,
+  const pairs = selectRecords<[Reminder, Occurrence]>(
+    db,
+    `json_array(${REMINDER_JSON}, ${OCCURRENCE_JSON})`,
+    `${FROM_OPEN} AND ${condition} ORDER BY occurrences.dueAt, reminderId`,
     params,
   );
-  const reminders = new Map(reminderRows.map((row) => [row.id, reminderFromRow(row)]));
 
   const open = new Map<string, OpenReminder>();
-  for (const occurrence of occurrences) {
-    const reminder = reminders.get(occurrence.reminderId)!;
+  for (const [reminder, occurrence] of pairs) {
     const earlier = open.get(reminder.id);
     if (earlier) earlier.next = occurrence;
     else open.set(reminder.id, { reminder, current: occurrence, next: null });

@@ -1,9 +1,9 @@
 import type { Database } from '@/services/database/database';
 import type { Proof } from '@/types/proof';
-import { saveRow } from './sql';
+import { saveRecord } from './sql';
 
 export function saveProof(db: Database, proof: Proof): void {
-  saveRow(db, 'proofs', { ...proof });
+  saveRecord(db, 'proofs', proof);
 }
 
 export function findProof(db: Database, id: string): Proof | undefined {

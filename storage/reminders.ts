@@ -1,18 +1,24 @@
 import type { Database } from '@/services/database/database';
 import type { Reminder } from '@/types/reminder';
-import { optionsFromColumns, optionsToColumns } from './reminder-options';
-import { saveRow, type Row } from './sql';
+import { OPTIONS_JSON } from './reminder-options';
+import { saveRecord, selectRecords } from './sql';
+
+export const REMINDER_JSON = `json_object(
+  ${OPTIONS_JSON},
+  'id', reminders.id,
+  'dueAt', reminders.dueAt,
+  'templateId', templateId,
+  'revision', revision,
+  'createdAt', createdAt,
+  'updatedAt', updatedAt,
+  'deletedAt', deletedAt
+)`;
 
 export function saveReminder(db: Database, reminder: Reminder): void {
-  saveRow(db, 'reminders', { ...reminder, ...optionsToColumns(reminder) });
+  saveRecord(db, 'reminders', reminder);
 }
 
 export function findReminder(db: Database, id: string): Reminder | undefined {
-  return db
-    .all<Row<Reminder>>('SELECT * FROM reminders WHERE id = ? AND deletedAt IS NULL', [id])
-    .map(reminderFromRow)[0];
-}
-
-export function reminderFromRow(row: Row<Reminder>): Reminder {
-  return { ...row, ...optionsFromColumns(row) };
+  const clauses = 'FROM reminders WHERE id = ? AND deletedAt IS NULL';
+  return selectRecords<Reminder>(db, REMINDER_JSON, clauses, [id])[0];
 }

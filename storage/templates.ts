@@ -1,10 +1,20 @@
 import type { Database } from '@/services/database/database';
 import type { Template } from '@/types/template';
-import { optionsFromColumns, optionsToColumns } from './reminder-options';
-import { saveRow, type Row } from './sql';
+import { OPTIONS_JSON } from './reminder-options';
+import { saveRecord, selectRecords } from './sql';
+
+const TEMPLATE_JSON = `json_object(
+  ${OPTIONS_JSON},
+  'id', id,
+  'name', name,
+  'category', category,
+  'timeOfDay', timeOfDay,
+  'createdAt', createdAt,
+  'updatedAt', updatedAt
+)`;
 
 export function saveTemplate(db: Database, template: Template): void {
-  saveRow(db, 'templates', { ...template, ...optionsToColumns(template) });
+  saveRecord(db, 'templates', template);
 }
 
 export function removeTemplate(db: Database, id: string): void {
@@ -12,17 +22,13 @@ export function removeTemplate(db: Database, id: string): void {
 }
 
 export function listTemplates(db: Database): Template[] {
-  return db.all<Row<Template>>('SELECT * FROM templates ORDER BY name COLLATE NOCASE').map(fromRow);
+  return selectRecords(db, TEMPLATE_JSON, 'FROM templates ORDER BY name COLLATE NOCASE');
 }
 
 export function findTemplate(db: Database, id: string): Template | undefined {
-  return db.all<Row<Template>>('SELECT * FROM templates WHERE id = ?', [id]).map(fromRow)[0];
+  return selectRecords<Template>(db, TEMPLATE_JSON, 'FROM templates WHERE id = ?', [id])[0];
 }
 
 export function countTemplates(db: Database): number {
   return db.all<{ count: number }>('SELECT count(*) AS count FROM templates')[0].count;
-}
-
-function fromRow(row: Row<Template>): Template {
-  return { ...row, ...optionsFromColumns(row) };
 }

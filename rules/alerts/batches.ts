@@ -17,19 +17,24 @@ export function alertsDueBy({ reminder, current }: OpenReminder, now: Date): num
   return overdueMin < 0 ? 0 : Math.floor(overdueMin / reminder.alertIntervalMin) + 1;
 }
 
-/** The occurrence's next twenty alerts, were there room for all of them. */
-export function batchOf(open: OpenReminder, now: Date): Alert[] {
-  const { alertIntervalMin, repeatRule } = open.reminder;
+/** The occurrence's next few alerts, one interval apart. */
+export function nextAlerts(open: OpenReminder, now: Date, count: number): Alert[] {
   const start = overdueFrom(open.current);
-  const batch: Alert[] = [];
-  for (let step = alertsDueBy(open, now); batch.length < MAX_ALERTS_PER_OCCURRENCE; step++) {
-    const alert = alertAt(addMinutes(start, step * alertIntervalMin), now);
-    if (!wouldRingEarly(alert)) batch.push(alert);
+  const alerts: Alert[] = [];
+  for (let step = alertsDueBy(open, now); alerts.length < count; step++) {
+    const alert = alertAt(addMinutes(start, step * open.reminder.alertIntervalMin), now);
+    if (!wouldRingEarly(alert)) alerts.push(alert);
   }
+  return alerts;
+}
 
+/** The occurrence's twenty alerts, were there room for all of them. */
+export function batchOf(open: OpenReminder, now: Date): Alert[] {
+  const batch = nextAlerts(open, now, MAX_ALERTS_PER_OCCURRENCE);
   const comesBackDaily = batch[0].period === 'hour' || batch[0].period === 'day';
-  if (repeatRule || comesBackDaily) return batch;
+  if (open.reminder.repeatRule || comesBackDaily) return batch;
   // Nothing else would ring on the days after a distant one-time reminder.
+  const start = overdueFrom(open.current);
   const followUps = FOLLOWING_DAYS.map((days) => alertAt(addDays(start, days), now));
   return [...batch.slice(0, -followUps.length), ...followUps];
 }

@@ -8,16 +8,14 @@ import { isOverdue, soonestFirst } from '@/rules/urgency';
 import type { Alert } from '@/types/alert';
 import type { FocusSession } from '@/types/focus';
 import type { OpenReminder } from '@/types/reminder';
-import { batchOf, focusEndAlert } from './batches';
+import { batchOf, focusEndAlert, nextAlerts } from './batches';
 import { Places, type Candidate } from './places';
 import { alertAt } from './triggers';
 
 const ALL = MAX_PENDING_ALERTS;
 const HALF = MAX_PENDING_ALERTS / 2;
 
-interface Contender extends OpenReminder {
-  batch: Candidate[];
-}
+type AlertsOf = (open: OpenReminder) => Alert[];
 
 /**
  * Shares out the 60 pending alerts, by occurrence (or focus session) id. A first alert comes before
@@ -28,66 +26,62 @@ export function planAlerts(
   focusSession: FocusSession | null,
   now: Date,
 ): Map<string, Alert[]> {
-  const all = contenders(reminders, now);
-  const overdue = newestFirst(all.filter(isOverdue));
-  const tomorrow = addHours(now, 24);
-  const near = all.filter(({ current }) => overdueFrom(current) <= tomorrow);
-  const dueWithinDays = (days: number): Candidate[] =>
-    byTime(all.flatMap((open) => dueTimeAlerts(open, now, addHours(now, 24 * days))));
+  // With 60 places, only the 60 next due and the 60 most recently overdue can win one.
+  const overdue = newestFirst(reminders.filter(isOverdue)).slice(0, ALL);
+  const contenders = [...new Set([...byNextDueTime(reminders).slice(0, ALL), ...overdue])];
+  const near = contenders.filter(({ current }) => overdueFrom(current) <= addHours(now, 24));
+
+  const nth =
+    (position: number): AlertsOf =>
+    (open) =>
+      nextAlerts(open, now, position).slice(-1);
+  const dueWithin =
+    (days: number): AlertsOf =>
+    (open) =>
+      dueTimeAlerts(open, now, addHours(now, 24 * days));
 
   const places = new Places();
-  function fill(limit: number, candidates: () => Candidate[]): void {
+  function fill(limit: number, among: OpenReminder[], alertsOf: AlertsOf): void {
     if (places.used >= limit) return;
-    for (const candidate of candidates()) places.offer(candidate, limit);
+    const candidates = among.flatMap((open) =>
+      alertsOf(open).map((alert): Candidate => ({ occurrenceId: open.current.id, alert })),
+    );
+    for (const candidate of soonestFirst(candidates, ({ alert }) => alert.at)) {
+      places.offer(candidate, limit);
+    }
   }
 
   if (focusSession?.state === 'running') {
     places.offer({ occurrenceId: focusSession.id, alert: focusEndAlert(focusSession) }, ALL);
   }
-  fill(ALL, () => dueWithinDays(1));
-  fill(ALL, () => overdue.map(({ batch }) => batch[0]));
-  fill(HALF, () => byTime(near.map(({ batch }) => batch[1])));
-  fill(HALF, () => byTime(near.map(({ batch }) => batch[2])));
-  fill(ALL, () => dueWithinDays(3));
-  fill(HALF, () => byTime([...dueWithinDays(7), ...all.map(({ batch }) => batch[0])]));
-  fill(ALL, () => byTime(all.flatMap(({ batch }) => batch)));
+  fill(ALL, contenders, dueWithin(1));
+  for (const open of overdue) fill(ALL, [open], nth(1));
+  fill(HALF, near, nth(2));
+  fill(HALF, near, nth(3));
+  fill(ALL, contenders, dueWithin(3));
+  fill(HALF, contenders, dueWithin(7));
+  fill(HALF, contenders, nth(1));
+  fill(ALL, contenders, (open) => batchOf(open, now));
   return places.byOccurrence;
 }
 
-/** With 60 places, only the 60 next due and the 60 most recently overdue can win one. */
-function contenders(reminders: OpenReminder[], now: Date): Contender[] {
+/** One alert for each due time or snooze end up to `until`. Due times inside a snooze get none. */
+function dueTimeAlerts(open: OpenReminder, now: Date, until: Date): Alert[] {
+  const start = overdueFrom(open.current);
+  if (start > until) return [];
+  const after = max([now, start, fromWallTime(open.current.dueAt)]);
+  const repeats = repeatsBetween(open.reminder, after, until).map((at) => alertAt(at, now));
+  return start > now ? [...nextAlerts(open, now, 1), ...repeats] : repeats;
+}
+
+/** Those with a due time or snooze end still to come, which an overdue repeat has too. */
+function byNextDueTime(reminders: OpenReminder[]): OpenReminder[] {
   const withTimeToCome = reminders.filter((open) => !isOverdue(open) || open.next);
-  const nextDue = soonestFirst(withTimeToCome, (open) =>
+  return soonestFirst(withTimeToCome, (open) =>
     isOverdue(open) && open.next ? fromWallTime(open.next.dueAt) : overdueFrom(open.current),
   );
-  const lastOverdue = newestFirst(reminders.filter(isOverdue));
-
-  return [...new Set([...nextDue.slice(0, ALL), ...lastOverdue.slice(0, ALL)])].map((open) => ({
-    ...open,
-    batch: batchOf(open, now).map((alert) => ({ occurrenceId: open.current.id, alert })),
-  }));
 }
 
-/** One alert for each due time or snooze end up to `until`. Due times inside a snooze get none. */
-function dueTimeAlerts(
-  { reminder, current, batch }: Contender,
-  now: Date,
-  until: Date,
-): Candidate[] {
-  const start = overdueFrom(current);
-  if (start > until) return [];
-  const repeats = repeatsBetween(
-    reminder,
-    max([now, start, fromWallTime(current.dueAt)]),
-    until,
-  ).map((at) => ({ occurrenceId: current.id, alert: alertAt(at, now) }));
-  return start > now ? [batch[0], ...repeats] : repeats;
-}
-
-function newestFirst<Open extends OpenReminder>(overdue: Open[]): Open[] {
+function newestFirst(overdue: OpenReminder[]): OpenReminder[] {
   return soonestFirst(overdue, ({ current }) => overdueFrom(current)).reverse();
-}
-
-function byTime(candidates: Candidate[]): Candidate[] {
-  return soonestFirst(candidates, ({ alert }) => alert.at);
 }

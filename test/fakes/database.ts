@@ -9,14 +9,8 @@ export function createSqlJsDatabase(sqlite: SqlJsDatabase): Database {
     all<Row>(sql: string, params: SqlValue[] = []): Row[] {
       const statement = sqlite.prepare(sql, params);
       try {
-        // `getAsObject` would decode the column names again for every row.
-        const names = statement.getColumnNames();
         const rows: Row[] = [];
-        while (statement.step()) {
-          const row: Record<string, unknown> = {};
-          statement.get().forEach((value, column) => (row[names[column]] = value));
-          rows.push(row as Row);
-        }
+        while (statement.step()) rows.push(statement.getAsObject() as Row);
         return rows;
       } finally {
         statement.free();

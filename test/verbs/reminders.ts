@@ -4,10 +4,10 @@ import { snoozeOccurrence } from '@/actions/snooze';
 import { createTemplate } from '@/actions/templates';
 import { DEFAULT_SETTINGS } from '@/constants/defaults';
 import { blankReminder } from '@/rules/drafts';
-import { occurrenceFromRow } from '@/storage/occurrences';
+import { OCCURRENCE_JSON } from '@/storage/occurrences';
 import { findOpenReminder } from '@/storage/open-reminders';
 import { findReminder } from '@/storage/reminders';
-import type { Row } from '@/storage/sql';
+import { selectRecords } from '@/storage/sql';
 import type { Handset } from '@/test/phone';
 import type { Occurrence, ReminderFields } from '@/types/reminder';
 import type { TemplateFields } from '@/types/template';
@@ -25,9 +25,12 @@ export function reminderVerbs({ act, iphone, now }: Handset) {
     current,
     /** Every occurrence, open or closed, earliest first. */
     occurrences: (id: string) =>
-      iphone.database
-        .all<Row<Occurrence>>('SELECT * FROM occurrences WHERE reminderId = ? ORDER BY dueAt', [id])
-        .map(occurrenceFromRow),
+      selectRecords<Occurrence>(
+        iphone.database,
+        OCCURRENCE_JSON,
+        'FROM occurrences WHERE reminderId = ? ORDER BY dueAt',
+        [id],
+      ),
 
     addReminder: (fields: Partial<ReminderFields> = {}) =>
       act((app) => createReminder(app, { ...defaults(), ...fields })),
