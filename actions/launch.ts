@@ -28,7 +28,8 @@ export async function launch(services: Services): Promise<App> {
   const app: App = { services, db, store, synced: Promise.resolve(), cancelTimedSync: () => {} };
   syncRows(app);
 
-  void syncServices(app).then(() => runLaunchJobs(app));
+  void syncServices(app);
+  void runLaunchJobs(app);
   services.alerts.onResponse((response) => respondToAlert(app, response));
   services.device.onForeground(() => sync(app));
   watchEntitlement(app);
@@ -45,9 +46,15 @@ async function runLaunchJobs(app: App): Promise<void> {
   await Promise.all([
     runJob(app, 'subscription', refreshEntitlement),
     runJob(app, 'diagnostics', syncDiagnostics),
-    runJob(app, 'photos', removeStrayPhotos),
+    runJob(app, 'photos', tidyPhotos),
     runJob(app, 'backups', () => app.services.device.excludeDataFromBackups()),
   ]);
+}
+
+/** Waits for the first sync, so that listing thousands of files does not hold up the first screen. */
+async function tidyPhotos(app: App): Promise<void> {
+  await app.synced;
+  if (app.store.getState().openDrafts === 0) removeStrayPhotos(app);
 }
 
 /** Hermes keeps the zone that it started in, so after travel the JavaScript has to be reloaded. */

@@ -11,7 +11,9 @@ import type { TemplateFields } from '@/types/template';
 export type Job =
   | 'reading'
   | 'saving'
+  | 'notificationAccess'
   | 'alerts'
+  | 'screenTimeAccess'
   | 'blocking'
   | 'liveActivities'
   | 'widgets'

@@ -13,7 +13,6 @@ import { allFinished } from '@/utils/promises';
 
 export async function syncAlerts(app: App): Promise<void> {
   const { alerts } = app.services;
-  app.store.setState({ notificationAccess: await alerts.permission() });
   const { reminders, focusSession, now, uses24HourClock } = app.store.getState();
   const overdue = reminders.filter(isOverdue);
 
@@ -21,8 +20,8 @@ export async function syncAlerts(app: App): Promise<void> {
     await allFinished([
       replacePending(alerts, alertOrders(reminders, focusSession, now, uses24HourClock)),
       clearStaleDelivered(alerts, overdue),
-      alerts.setBadge(overdue.length),
     ]);
+    await alerts.setBadge(overdue.length);
   } finally {
     app.store.setState({ pendingAlertIds: await alerts.pendingIds() });
   }

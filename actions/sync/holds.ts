@@ -3,32 +3,21 @@ import type { App } from '@/actions/app';
 import { isHoldActive, planHolds } from '@/rules/holds';
 import { planWakeUps } from '@/rules/wake-ups';
 import type { Shield } from '@/services/shield/shield';
-import { listAppSets, markAllNeedPick } from '@/storage/app-sets';
 import type { Hold } from '@/types/blocking';
 
 export async function syncHolds(app: App): Promise<void> {
   const { shield, clock } = app.services;
-  await syncAuthorization(app);
   const { reminders, focusSession, appSets, screenTimeAccess, now } = app.store.getState();
   const holds = planHolds(reminders, focusSession, appSets);
 
   await replaceHolds(shield, holds);
-  if (screenTimeAccess !== 'granted') return;
   await shield.setWakeUps(planWakeUps(holds, now));
 
+  if (screenTimeAccess !== 'granted') return;
   for (const hold of holds.filter((planned) => isHoldActive(planned, now))) {
     const isShielded = await shield.isShielded(hold.selectionToken);
     if (!isShielded && isHoldActive(hold, clock.now()))
       throw new Error('iOS did not apply a block');
-  }
-}
-
-async function syncAuthorization({ db, services, store }: App): Promise<void> {
-  const screenTimeAccess = await services.shield.authorization();
-  store.setState({ screenTimeAccess });
-  if (screenTimeAccess === 'denied') {
-    markAllNeedPick(db);
-    store.setState({ appSets: listAppSets(db) });
   }
 }
 

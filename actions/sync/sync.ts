@@ -6,6 +6,7 @@ import { inTransaction } from '@/storage/sql';
 import { syncAlerts } from './alerts';
 import { syncHolds } from './holds';
 import { syncLiveActivities } from './live-activities';
+import { syncNotificationAccess, syncScreenTimeAccess } from './permissions';
 import { syncRows } from './rows';
 import { syncWidgets } from './widgets';
 
@@ -35,7 +36,9 @@ export async function sync(app: App): Promise<void> {
 export function syncServices(app: App): Promise<void> {
   syncAgainAtNextChange(app);
   app.synced = app.synced.then(async () => {
+    await runJob(app, 'notificationAccess', syncNotificationAccess);
     await runJob(app, 'alerts', syncAlerts);
+    await runJob(app, 'screenTimeAccess', syncScreenTimeAccess);
     await runJob(app, 'blocking', syncHolds);
     await runJob(app, 'liveActivities', syncLiveActivities);
     await runJob(app, 'widgets', syncWidgets);

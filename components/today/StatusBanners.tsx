@@ -13,7 +13,9 @@ import { useAppState } from '@/hooks/use-app';
 const FAILURES: Record<Job, string> = {
   reading: "Your reminders couldn't be read",
   saving: "Changes couldn't be saved",
+  notificationAccess: "Notification access couldn't be checked",
   alerts: "Alerts couldn't be scheduled",
+  screenTimeAccess: "Screen Time access couldn't be checked",
   blocking: "App blocking couldn't be updated",
   liveActivities: "Live Activities couldn't be updated",
   widgets: "Widgets couldn't be updated",

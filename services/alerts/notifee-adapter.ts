@@ -72,6 +72,9 @@ export function createNotifeeScheduler(notifee: Notifee, clock: Clock): AlertSch
     },
     async cancel(occurrenceId) {
       await notifee.cancelTriggerNotifications(idsOf(occurrenceId, await pendingIds()));
+      // The widget's top-up may have swapped one for its hourly twin since they were listed.
+      const twins = idsOf(occurrenceId, await pendingIds());
+      if (twins.length > 0) await notifee.cancelTriggerNotifications(twins);
     },
     async clearDelivered(occurrenceId) {
       await notifee.cancelDisplayedNotifications(idsOf(occurrenceId, await deliveredIds()));

@@ -4,7 +4,7 @@ import type { Moment } from '@/types/time';
 
 /** Declared in `modules/ScreenTimeModule.swift`. */
 export interface ScreenTimeModule {
-  /** `denied` only when iOS says so. While its answer is unknown this is `undetermined`. */
+  /** `denied` only when iOS says so, or withdraws a grant while the app runs. */
   authorizationStatus(): Promise<Permission>;
   requestAuthorization(): Promise<Permission>;
   /** Opens the system's picker on an earlier selection, if given. Null when cancelled. */
