@@ -2,6 +2,7 @@ import { MAX_TEMPLATES } from '@/constants/limits';
 import { reminderFromTemplate, templateFromReminder } from '@/rules/drafts';
 import { validated } from '@/rules/schemas/basics';
 import { templateSchema } from '@/rules/schemas/reminder';
+import { fromWallTime } from '@/rules/time';
 import { countTemplates, findTemplate, removeTemplate, saveTemplate } from '@/storage/templates';
 import type { ReminderFields } from '@/types/reminder';
 import type { Template, TemplateFields } from '@/types/template';
@@ -9,7 +10,7 @@ import { Refusal } from '@/utils/errors';
 import type { App } from './app';
 import { requireAppSet } from './app-sets';
 import { requireSubscription } from './gate';
-import { showNotice } from './messages';
+import { describeTime, showNotice } from './messages';
 import { createReminder } from './reminders';
 import { commit } from './sync/sync';
 
@@ -51,10 +52,20 @@ export function deleteTemplate(app: App, id: string): void {
   commit(app, () => removeTemplate(app.db, id));
 }
 
-/** Creates the template's reminder for the next matching time, and returns its id. */
-export function createFromTemplate(app: App, id: string): string {
+/** Creates the template's reminder for the next matching time. A second tap adds no twin. */
+export function createFromTemplate(app: App, id: string): void {
   const fields = reminderFromTemplate(requireTemplate(app, id), app.services.clock.now());
-  return createReminder(app, fields, id);
+  const isAlreadySet = app.store
+    .getState()
+    .reminders.some(
+      ({ reminder, current }) =>
+        reminder.templateId === id &&
+        reminder.title === fields.title &&
+        current.dueAt === fields.dueAt,
+    );
+  if (isAlreadySet)
+    showNotice(app, { text: `Already set for ${describeTime(app, fromWallTime(fields.dueAt))}` });
+  else createReminder(app, fields, id);
 }
 
 export function draftTemplate({ store }: App, reminder: ReminderFields): void {

@@ -1,13 +1,10 @@
-import type { OpenReminder, ReminderFields } from '@/types/reminder';
+import type { OpenReminder, ReminderFields, Schedule } from '@/types/reminder';
 import { hasComeDue } from './occurrences';
 
 export type Escape = 'reschedule' | 'proofOff' | 'libraryOn' | 'blockOff';
 
 /** A new due time or repeat skips the open occurrences and starts afresh. */
-export function changesSchedule(
-  { reminder, current }: OpenReminder,
-  edit: ReminderFields,
-): boolean {
+export function changesSchedule({ reminder, current }: OpenReminder, edit: Schedule): boolean {
   const sameRepeat = JSON.stringify(edit.repeatRule) === JSON.stringify(reminder.repeatRule);
   return edit.dueAt !== current.dueAt || !sameRepeat;
 }

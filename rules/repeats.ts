@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import type { ReminderFields, RepeatRule } from '@/types/reminder';
+import type { RepeatRule, Schedule } from '@/types/reminder';
 import type { WallTime } from '@/types/time';
 import { dayOf, fromWallTime, timeOfDayOf, wallTimeOn } from './time';
 
@@ -18,11 +18,7 @@ export function nextDueTime(rule: RepeatRule, start: WallTime, after: Date): Wal
 }
 
 /** A reminder's repeats later than `after`, up to and including `until`. */
-export function repeatsBetween(
-  { repeatRule, dueAt }: Pick<ReminderFields, 'repeatRule' | 'dueAt'>,
-  after: Date,
-  until: Date,
-): Date[] {
+export function repeatsBetween({ repeatRule, dueAt }: Schedule, after: Date, until: Date): Date[] {
   if (!repeatRule) return [];
   const times: Date[] = [];
   let time = fromWallTime(nextDueTime(repeatRule, dueAt, after));

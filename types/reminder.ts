@@ -24,6 +24,8 @@ export interface ReminderFields extends ReminderOptions {
   dueAt: WallTime;
 }
 
+export type Schedule = Pick<ReminderFields, 'dueAt' | 'repeatRule'>;
+
 export interface Reminder extends ReminderFields {
   id: string;
   templateId: string | null;

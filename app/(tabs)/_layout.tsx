@@ -22,6 +22,7 @@ export default function TabsLayout(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: primary,
         tabBarInactiveTintColor: muted,
+        tabBarIconStyle: { height: 24 },
         tabBarStyle: { backgroundColor: card, borderTopColor: line },
       }}
       screenListeners={{ tabPress: () => dismissProblem(app) }}

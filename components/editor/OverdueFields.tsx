@@ -26,6 +26,7 @@ export function OverdueFields(): ReactNode {
         <Group>
           <Row icon="bell" title="Alert again every">
             <Chips
+              tight
               label="Alert interval"
               options={ALERT_INTERVALS_MIN}
               chosen={interval.value}

@@ -39,6 +39,8 @@ export function ReminderForm({ editing }: { editing?: OpenReminder }): ReactNode
     defaultValues: editing
       ? fieldsToEdit(editing)
       : blankReminder(app.store.getState().settings, clock.now()),
+    // Otherwise an error in any field would hide the one about the due time.
+    criteriaMode: 'all',
     // Built at each check, because what counts as the future moves while the editor is open.
     resolver: (...args) => valibotResolver(reminderSchema(clock.now(), editing))(...args),
   });

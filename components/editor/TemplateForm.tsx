@@ -52,6 +52,7 @@ export function TemplateForm({ id, initial }: { id?: string; initial: TemplateFi
         name="category"
         render={({ field }) => (
           <Chips
+            tight
             label="Category"
             options={TEMPLATE_CATEGORIES}
             chosen={field.value}

@@ -4,15 +4,17 @@ import { FailedJobBanners } from '@/components/today/StatusBanners';
 import { Banner } from '@/components/ui/Banner';
 import { TitleHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { IconDisc } from '@/components/ui/IconDisc';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { Wrap } from '@/components/ui/Wrap';
 import { useAppState } from '@/hooks/use-app';
 import { withCompletedInPlace } from '@/rules/today';
 import type { OpenReminder } from '@/types/reminder';
 import { LapsedReminder } from './LapsedReminder';
 import { Offer } from './Offer';
 
-type Item = 'stillRinging' | 'offer' | OpenReminder;
+type Item = 'emblem' | 'stillRinging' | 'offer' | OpenReminder;
 
 /** Stands in for every locked screen. Nobody has to pay to stop an alert or lift a block. */
 export function Paywall(): ReactNode {
@@ -22,15 +24,9 @@ export function Paywall(): ReactNode {
   const due = reminders.filter(({ current }) => current.state !== 'scheduled');
   const scheduled = reminders.filter(({ current }) => current.state === 'scheduled');
   const items: Item[] =
-    reminders.length > 0 ? ['stillRinging', ...due, 'offer', ...scheduled] : ['offer'];
+    reminders.length > 0 ? ['stillRinging', ...due, 'offer', ...scheduled] : ['emblem', 'offer'];
 
-  const settings = (
-    <IconButton
-      icon="settings"
-      label="Open Settings"
-      onPress={() => router.navigate('/settings')}
-    />
-  );
+  const settings = <IconButton icon="settings" label="Open Settings" onPress={openSettings} />;
   return (
     <Screen header={<TitleHeader title="Subscribe to Dogged" right={settings} />}>
       <List
@@ -44,8 +40,20 @@ export function Paywall(): ReactNode {
   );
 }
 
+function openSettings(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/settings');
+}
+
 function renderItem({ item }: { item: Item }): ReactElement {
   if (item === 'offer') return <Offer />;
+  if (item === 'emblem') {
+    return (
+      <Wrap centred>
+        <IconDisc icon="bell" size={112} />
+      </Wrap>
+    );
+  }
   if (item === 'stillRinging') {
     const text =
       'Your reminders keep ringing. You can complete, snooze or delete them here without subscribing.';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { submitProof } from '@/actions/proofs';
 import { QuickSnooze } from '@/components/reminders/QuickSnooze';
 import { Button } from '@/components/ui/Button';
@@ -26,6 +26,7 @@ export function ProofCapture({ open: { reminder, current } }: { open: OpenRemind
   const { draft, setback, take } = useDraftPhoto(current.id);
   const [isSubmitted, setSubmitted] = useState(false);
   const canSnooze = useClock((now) => hasComeDue(current, now));
+  const windowHeight = useWindowDimensions().height;
   useHoldsDraft();
 
   const submit = (photo: DraftPhoto): Promise<void> =>
@@ -80,7 +81,7 @@ export function ProofCapture({ open: { reminder, current } }: { open: OpenRemind
           {reminder.title}
         </Text>
         {draft ? (
-          <View style={styles.preview}>
+          <View style={[styles.preview, { maxWidth: windowHeight * 0.42 }]}>
             <Image
               accessible
               aria-label="Your photo"
@@ -116,9 +117,7 @@ function NoPhoto({ isDenied }: { isDenied: boolean }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   preview: {
-    flexGrow: 1,
-    minHeight: 240,
-    maxWidth: '100%',
+    width: '100%',
     aspectRatio: 3 / 4,
     alignSelf: 'center',
     overflow: 'hidden',

@@ -15,6 +15,7 @@ export function DefaultsGroup(): ReactNode {
     <Group>
       <Row icon="moon" title="Snooze length" caption="When you snooze from an alert">
         <Chips
+          tight
           label="Default snooze length"
           options={SNOOZE_PRESETS_MIN}
           chosen={settings.defaultSnoozeMin}
@@ -24,6 +25,7 @@ export function DefaultsGroup(): ReactNode {
       </Row>
       <Row icon="repeat" title="Repeat interval" caption="For new reminders">
         <Chips
+          tight
           label="Default repeat interval"
           options={ALERT_INTERVALS_MIN}
           chosen={settings.defaultAlertIntervalMin}

@@ -11,6 +11,8 @@ interface ChipsProps<Value> {
   chosen: Value | null;
   titleOf(value: Value): string;
   onChoose(value: Value): void;
+  /** Packs short titles onto one line. */
+  tight?: boolean;
   /** Shown after the last chip. */
   children?: ReactNode;
 }
@@ -22,11 +24,12 @@ export function Chips<Value extends string | number>({
   chosen,
   titleOf,
   onChoose,
+  tight,
   children,
 }: ChipsProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <Wrap role="radiogroup" aria-label={label}>
+    <Wrap role="radiogroup" aria-label={label} style={tight && styles.tightRow}>
       {options.map((value) => (
         <Touchable
           key={value}
@@ -34,7 +37,7 @@ export function Chips<Value extends string | number>({
           label={titleOf(value)}
           aria-checked={value === chosen}
           onPress={() => onChoose(value)}
-          style={[styles.chip, value === chosen && styles.chosen]}
+          style={[styles.chip, tight && styles.tightChip, value === chosen && styles.chosen]}
         >
           <Text variant="meta" centred style={value === chosen && styles.chosenText}>
             {titleOf(value)}
@@ -54,6 +57,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     paddingHorizontal: SPACE.m,
   },
+  tightRow: { gap: SPACE.xs },
+  tightChip: { flexGrow: 1, paddingHorizontal: SPACE.xs },
   chosen: { backgroundColor: colors.tints.primary.ground, borderColor: colors.primary },
   chosenText: { color: colors.tints.primary.ink },
 }));

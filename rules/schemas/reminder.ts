@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, REPEAT_EVERY_DAYS } from '@/constants/limits';
 import { changesSchedule } from '@/rules/edits';
 import { fromWallTime } from '@/rules/time';
-import type { OpenReminder, ReminderFields } from '@/types/reminder';
+import type { OpenReminder, ReminderFields, Schedule } from '@/types/reminder';
 import { TEMPLATE_CATEGORIES, type TemplateFields } from '@/types/template';
 import { appSetChoiceSchema } from './app-set';
 import { freeText, singleLine, wholeNumber } from './basics';
@@ -43,9 +43,9 @@ const reminderFields = v.object({
 
 /** `editing` is the reminder being changed, which may keep a due time that has passed. */
 export function reminderSchema(now: Date, editing?: OpenReminder): v.GenericSchema<ReminderFields> {
-  function isDueInTime(fields: ReminderFields): boolean {
-    if (editing && !changesSchedule(editing, fields)) return true;
-    return fields.repeatRule !== null || fromWallTime(fields.dueAt) > now;
+  function isDueInTime(schedule: Schedule): boolean {
+    if (editing && !changesSchedule(editing, schedule)) return true;
+    return schedule.repeatRule !== null || fromWallTime(schedule.dueAt) > now;
   }
   return v.pipe(
     reminderFields,
