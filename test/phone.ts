@@ -30,11 +30,13 @@ export async function startPhone({
   now = '2027-02-01T08:00Z',
   firstLaunch = false,
   databaseFile = undefined as Uint8Array | undefined,
+  beforeLaunch = (_iphone: FakeIphone) => {},
 } = {}) {
   setZone(zone);
   const sqlite = new (await sqlJs).Database(databaseFile);
   const iphone = createFakeIphone(sqlite, new Date(now), zone);
   if (!firstLaunch) await finishOnboarding(iphone);
+  beforeLaunch(iphone);
   const handset = createHandset(iphone);
   await handset.openApp();
 
@@ -76,6 +78,12 @@ function createHandset(iphone: FakeIphone) {
     },
     fail: (call: string, message = `${call} failed`) => failures.set(call, message),
     mend: () => failures.clear(),
+    /** Returns a list that fills with the calls made from now on. */
+    recordCalls() {
+      const calls: string[] = [];
+      handset.beforeCall = (call) => void calls.push(call);
+      return calls;
+    },
 
     /** No fake waits on real time, so one turn of the event loop finishes all work under way. */
     settle: () => setImmediate(),
@@ -110,6 +118,10 @@ function createHandset(iphone: FakeIphone) {
     async waitUntil(time: string | Date) {
       await iphone.clock.advanceTo(new Date(time));
       await handset.settle();
+    },
+    async leaveClosedUntil(time: string | Date) {
+      await handset.closeApp();
+      await handset.waitUntil(time);
     },
     waitSeconds: (seconds: number) =>
       handset.waitUntil(addMilliseconds(handset.now(), seconds * 1000)),

@@ -83,7 +83,9 @@ export function createFakeScreenTime(clock: FakeClock): FakeScreenTime {
     },
     async pickSelection() {
       if (!picker.choice) return null;
-      const selectionToken = JSON.stringify({ grant, names: picker.choice });
+      // Without access the picker lists nothing to tick.
+      const names = permission.status === 'granted' ? picker.choice : [];
+      const selectionToken = JSON.stringify({ grant, names });
       return { selectionToken, ...count([selectionToken]) };
     },
     countSelections: async (tokens) => count(tokens),

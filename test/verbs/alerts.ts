@@ -1,6 +1,7 @@
+import { addDays } from 'date-fns/addDays';
 import type { Handset } from '@/test/phone';
 
-export function alertVerbs({ act, iphone }: Handset) {
+export function alertVerbs({ act, iphone, now, leaveClosedUntil }: Handset) {
   const centre = iphone.notificationCentre;
   const isFor =
     (id?: string) =>
@@ -10,6 +11,12 @@ export function alertVerbs({ act, iphone }: Handset) {
   return {
     /** Every moment at which the reminder has rung. */
     rings: (id?: string) => centre.rings.filter(isFor(id)).map(({ at }) => at),
+    /** Closes the app for over a week, and gives the first ring in that time. */
+    async nextRing(id?: string) {
+      const earlier = centre.rings.length;
+      await leaveClosedUntil(addDays(now(), 8));
+      return centre.rings.slice(earlier).find(isFor(id))?.at;
+    },
     lastAlert: (id?: string) => centre.rings.findLast(isFor(id))!.notification,
     deliveredAlerts: (id?: string) => [...centre.delivered.values()].filter(isFor(id)),
     pendingAlerts: (id?: string) => [...centre.pending.values()].filter(isFor(id)),
