@@ -1,5 +1,5 @@
 import { startPhone } from '@/test/phone';
-import { DAILY, numbered } from '@/test/scenes';
+import { DAILY, numbered, withOverdueReminder } from '@/test/scenes';
 import { seedReminders } from '@/test/seed';
 
 describe('five reminders that want 100 alerts', () => {
@@ -100,6 +100,23 @@ test("a due time two days off comes before anyone's fourth alert", async () => {
   const id = await phone.addReminder({ dueAt: '2027-02-03T12:00' });
 
   expect(await phone.nextRing(id)).toEqual(new Date('2027-02-03T12:00Z'));
+});
+
+test('second and third alerts leave thirty places for due times within three days', async () => {
+  const phone = await startPhone({ now: '2027-02-01T08:00Z' });
+
+  await seedReminders(phone, 50, (index) => (index < 20 ? {} : { dueAt: '2027-02-03T12:00' }));
+
+  const titles = phone.pendingAlerts().map(({ notification }) => notification.title);
+  expect(new Set(titles)).toEqual(new Set(numbered('Reminder ', 50)));
+});
+
+test("sixty due times five days off do not thin out an overdue reminder's alerts", async () => {
+  const { phone, id } = await withOverdueReminder({ alertIntervalMin: 5 });
+
+  await seedReminders(phone, 60, () => ({ dueAt: '2027-02-06T12:00' }));
+
+  expect(phone.pendingAlerts(id)).toHaveLength(12);
 });
 
 test('the end of a focus session gets a place before any reminder', async () => {

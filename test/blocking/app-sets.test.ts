@@ -35,6 +35,15 @@ test('an app in two sets counts once', async () => {
   expect(phone.state().appSets).toHaveLength(2);
 });
 
+test('the apps that a new pick replaces do not count towards the 50', async () => {
+  const phone = await startPhone();
+  const appSetId = await phone.addAppSet(numbered('Old ', 30));
+
+  await phone.chooseAppsAgain(appSetId, numbered('New ', 40));
+
+  expect(phone.state().appSets).toMatchObject([{ appCount: 40 }]);
+});
+
 test('an empty pick is refused', async () => {
   const { phone, appSetId } = await withReminder();
 
@@ -61,6 +70,20 @@ test('newly chosen apps are the ones that get blocked', async () => {
 
 test("a set's apps cannot be changed while it is blocking", async () => {
   const { phone, appSetId } = await withOverdueReminder();
+
+  await expect(phone.chooseAppsAgain(appSetId, ['Calculator'])).rejects.toThrow(
+    'blocking right now',
+  );
+});
+
+test('a pick is refused if the set began to block while the picker was open', async () => {
+  const { phone, appSetId } = await withReminder();
+  const { screenTime } = phone.iphone;
+  const pick = screenTime.pickSelection;
+  screenTime.pickSelection = async (...request) => {
+    await phone.waitUntil('2027-02-01T09:01Z');
+    return pick(...request);
+  };
 
   await expect(phone.chooseAppsAgain(appSetId, ['Calculator'])).rejects.toThrow(
     'blocking right now',

@@ -24,6 +24,7 @@ test.each([
     { width: 1200, height: 1600 },
   ],
   ['a landscape photo', { width: 4032, height: 3024 }, { width: 1600, height: 1200 }],
+  ['a tall, narrow photo', { width: 1200, height: 2400 }, { width: 800, height: 1600 }],
   ['a small photo', { width: 640, height: 480 }, { width: 640, height: 480 }],
 ])('%s has the right size in its file and its record', async (_, image, size) => {
   const { proof, file } = await withProof(image);

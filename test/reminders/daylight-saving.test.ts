@@ -68,6 +68,14 @@ describe('when the clocks go forward in Berlin', () => {
     expect(await phone.nextRing(id)).toEqual(new Date('2027-03-28T01:30Z'));
   });
 
+  test("Sunday's 09:00, set on Saturday at 08:30, does not ring on Saturday", async () => {
+    const phone = await startPhone({ zone: 'Europe/Berlin', now: '2027-03-27T07:30Z' });
+
+    const id = await phone.addReminder({ dueAt: '2027-03-28T09:00' });
+
+    expect(await phone.nextRing(id)).toEqual(new Date('2027-03-28T07:00Z'));
+  });
+
   test('it is 02:30 again on the next day', async () => {
     const { phone, id } = await withDailyInTheGap();
     await phone.waitUntil('2027-03-28T01:32Z');

@@ -45,6 +45,15 @@ describe('renaming while snoozed', () => {
   });
 });
 
+test('a new title reaches alerts whose times have not changed', async () => {
+  const { phone, id } = await withReminder();
+
+  await phone.editReminder(id, { title: 'New title' });
+  await phone.leaveClosedUntil('2027-02-01T09:00Z');
+
+  expect(phone.lastAlert(id).title).toBe('New title');
+});
+
 test('a reminder moved from 15:05 to 15:50 rings at 15:50', async () => {
   const phone = await startPhone({ now: '2027-02-01T15:00Z' });
   const id = await phone.addReminder({ dueAt: '2027-02-01T15:05' });
