@@ -1,24 +1,34 @@
 import { FOCUS_ROUTE, proofRoute, reminderRoute } from '@/constants/routes';
+import { saveWaitingResponse, takeWaitingResponse } from '@/storage/waiting-response';
 import type { AlertResponse } from '@/types/alert';
 import type { App } from './app';
 import { completeOccurrence } from './complete';
 import { attempt } from './messages';
 import { snoozeOccurrence } from './snooze';
+import { awaitsReload } from './zone';
 
-export async function respondToAlert(app: App, response: AlertResponse): Promise<void> {
-  if (response.action === 'openFocus') {
-    app.store.setState({ routeToOpen: FOCUS_ROUTE });
-    return;
-  }
-  const { action, reminderId, occurrenceId } = response;
-  let routeToOpen = reminderRoute(reminderId);
-  await attempt(app, () => {
-    if (action === 'snooze') {
-      snoozeOccurrence(app, occurrenceId, app.store.getState().settings.defaultSnoozeMin);
-    }
-    if (action === 'done' && completeOccurrence(app, occurrenceId) === 'needsProof') {
-      routeToOpen = proofRoute(occurrenceId);
-    }
+/** After travel, the response waits in storage until the app has reloaded in the new zone. */
+export function respondToAlert(app: App, response: AlertResponse): Promise<void> {
+  return attempt(app, async () => {
+    if (awaitsReload(app)) await saveWaitingResponse(app.services.keyValues, response);
+    else app.store.setState({ routeToOpen: actOn(app, response) });
   });
-  app.store.setState({ routeToOpen });
+}
+
+export async function respondToWaitingAlert(app: App): Promise<void> {
+  const response = await takeWaitingResponse(app.services.keyValues);
+  if (response) await respondToAlert(app, response);
+}
+
+/** Returns the route to show next. */
+function actOn(app: App, response: AlertResponse): string {
+  if (response.action === 'openFocus') return FOCUS_ROUTE;
+  const { action, reminderId, occurrenceId } = response;
+  if (action === 'snooze') {
+    snoozeOccurrence(app, occurrenceId, app.store.getState().settings.defaultSnoozeMin);
+  }
+  if (action === 'done' && completeOccurrence(app, occurrenceId) === 'needsProof') {
+    return proofRoute(occurrenceId);
+  }
+  return reminderRoute(reminderId);
 }

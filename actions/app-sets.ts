@@ -8,7 +8,6 @@ import type { AppSet, AppSetUse, Selection } from '@/types/app-set';
 import { Refusal } from '@/utils/errors';
 import type { App } from './app';
 import { requireSubscription } from './gate';
-import { canBlock } from './store';
 import { commit } from './sync/sync';
 
 /** Opens the system's picker for a set that is about to be created. Null when cancelled. */
@@ -30,12 +29,14 @@ export function createAppSet(app: App, name: string, selection: Selection): stri
 }
 
 export function renameAppSet(app: App, id: string, name: string): void {
+  requireSubscription(app);
   const appSet = { ...requireAppSet(app, id), name: validated(appSetNameSchema, name) };
 
   commit(app, () => saveAppSet(app.db, appSet));
 }
 
 export async function chooseAppsAgain(app: App, id: string): Promise<void> {
+  requireSubscription(app);
   const { selectionToken, needsPick } = requireIdleSet(app, id);
   const selection = await app.services.shield.pickSelection(needsPick ? undefined : selectionToken);
   if (!selection) return;
@@ -78,7 +79,7 @@ function requireIdleSet(app: App, id: string): AppSet {
   const appSet = requireAppSet(app, id);
   const state = app.store.getState();
   const holds = planHolds(state.reminders, state.focusSession, [appSet]);
-  if (canBlock(state, id) && holds.some((hold) => isHoldActive(hold, app.services.clock.now()))) {
+  if (holds.some((hold) => isHoldActive(hold, app.services.clock.now()))) {
     throw new Refusal("This set is blocking right now, so its apps can't be changed.");
   }
   return appSet;

@@ -15,7 +15,7 @@ import { commit } from './sync/sync';
 const IN_PLACE_SECONDS = 2;
 
 /** `closed` means that the occurrence had already been completed, skipped or deleted. */
-export type Completion = 'completed' | 'needsProof' | 'closed';
+type Completion = 'completed' | 'needsProof' | 'closed';
 
 /** The only way to "done", so no route can get round a reminder's demand for proof. */
 export function completeOccurrence(app: App, occurrenceId: string, proof?: Proof): Completion {

@@ -21,3 +21,9 @@ export function removeStrayPhotos(app: App): void {
   app.services.photos.discardAllDrafts();
   removeOrphanPhotos(app);
 }
+
+/** Waits for the first sync, so that listing thousands of files does not hold up the first screen. */
+export async function tidyPhotos(app: App): Promise<void> {
+  await app.synced;
+  if (app.store.getState().openDrafts === 0) removeStrayPhotos(app);
+}

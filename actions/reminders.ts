@@ -4,7 +4,7 @@ import { firstOccurrence, nextOccurrence, skipped } from '@/rules/occurrences';
 import { validated } from '@/rules/schemas/basics';
 import { reminderSchema } from '@/rules/schemas/reminder';
 import { fromWallTime } from '@/rules/time';
-import { removeOccurrence, saveOccurrence } from '@/storage/occurrences';
+import { findLastLogged, removeOccurrence, saveOccurrence } from '@/storage/occurrences';
 import {
   countOpenReminders,
   findByCurrentOccurrence,
@@ -82,6 +82,7 @@ export function editReminder(app: App, id: string, fields: ReminderFields): void
 /** Moves a repeating reminder on to its next date without calling this one done. */
 export function skipOccurrence(app: App, occurrenceId: string): void {
   const { db, services } = app;
+  requireSubscription(app);
   const open = findByCurrentOccurrence(db, occurrenceId);
   if (!open) return;
   const now = services.clock.now();
@@ -95,7 +96,7 @@ export function skipOccurrence(app: App, occurrenceId: string): void {
   showNotice(app, { text: `Skipped. Next due ${describeTime(app, fromWallTime(next.dueAt))}` });
 }
 
-/** The row stays behind, marked as deleted, to give History its title. */
+/** The row stays behind, marked as deleted. Of its text it keeps only a title that History shows. */
 export function deleteReminder(
   app: App,
   id: string,
@@ -108,8 +109,9 @@ export function deleteReminder(
   const now = services.clock.now();
 
   commit(app, () => {
-    saveReminder(db, { ...reminder, deletedAt: now.toISOString() });
     if (open) skipOpenOccurrences(app, open, now);
+    const title = findLastLogged(db, id) ? reminder.title : '';
+    saveReminder(db, { ...reminder, title, notes: '', deletedAt: now.toISOString() });
     if (withPhotos) removeProofsOfReminder(db, id);
   });
   if (withPhotos) void runJob(app, 'photos', removeOrphanPhotos);

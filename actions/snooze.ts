@@ -7,6 +7,7 @@ import { saveOccurrence } from '@/storage/occurrences';
 import { findByCurrentOccurrence } from '@/storage/open-reminders';
 import { Refusal } from '@/utils/errors';
 import type { App } from './app';
+import { describeTime, showNotice } from './messages';
 import { commit } from './sync/sync';
 
 /** Does nothing once the occurrence is closed, as when a notification's action arrives late. */
@@ -21,4 +22,5 @@ export function snoozeOccurrence(app: App, occurrenceId: string, minutes: number
   commit(app, () => {
     saveOccurrence(db, { ...open.current, state: 'snoozed', snoozedUntil: until.toISOString() });
   });
+  showNotice(app, { text: `Snoozed. Rings again ${describeTime(app, until)}` });
 }

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { DEFAULT_SETTINGS } from '@/constants/defaults';
 import type { AppSet } from '@/types/app-set';
 import type { FocusSession } from '@/types/focus';
 import type { Permission } from '@/types/permission';
@@ -11,8 +12,11 @@ import type { TemplateFields } from '@/types/template';
 export type Job =
   | 'reading'
   | 'saving'
+  | 'settings'
   | 'notificationAccess'
   | 'alerts'
+  | 'alertRecords'
+  | 'waitingAlert'
   | 'screenTimeAccess'
   | 'blocking'
   | 'liveActivities'
@@ -29,7 +33,7 @@ export interface Notice {
 }
 
 /** Why something that the user asked for did not happen. */
-export interface Problem {
+interface Problem {
   text: string;
   retry?: () => void;
 }
@@ -61,23 +65,25 @@ export interface State {
   problem: Problem | null;
   /** The route that a tapped notification leads to, until it has been opened. */
   routeToOpen: string | null;
-  /** The system's zone is no longer the one that `Date` uses. */
-  zoneIsStale: boolean;
+  /** Set after travel, when only a reload gives `Date` the new zone. */
+  wantsReload: boolean;
   /** How many editors and Proof Captures are open. */
   openDrafts: number;
 }
 
 export type Store = StoreApi<State>;
 
-export function createAppStore(initial: Pick<State, 'now' | 'settings' | 'entitlement'>): Store {
+export function createAppStore(now: Date): Store {
   return createStore<State>(() => ({
-    ...initial,
+    now,
     uses24HourClock: true,
     firstWeekday: 0,
     reminders: [],
     justCompleted: [],
     appSets: [],
     focusSession: null,
+    settings: DEFAULT_SETTINGS,
+    entitlement: null,
     notificationAccess: null,
     screenTimeAccess: null,
     pendingAlertIds: [],
@@ -87,7 +93,7 @@ export function createAppStore(initial: Pick<State, 'now' | 'settings' | 'entitl
     notice: null,
     problem: null,
     routeToOpen: null,
-    zoneIsStale: false,
+    wantsReload: false,
     openDrafts: 0,
   }));
 }

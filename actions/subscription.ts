@@ -1,5 +1,5 @@
 import { StoreUnreachable } from '@/services/billing/billing';
-import { saveEntitlement } from '@/storage/entitlement';
+import { loadEntitlement, saveEntitlement } from '@/storage/entitlement';
 import type { Entitlement, PurchaseOutcome } from '@/types/subscription';
 import type { App } from './app';
 import { runJob } from './jobs';
@@ -20,6 +20,10 @@ export async function restorePurchases(app: App): Promise<boolean> {
 export async function manageSubscription(app: App): Promise<void> {
   await app.services.billing.manage();
   await refreshEntitlement(app);
+}
+
+export async function readCachedEntitlement({ services, store }: App): Promise<void> {
+  store.setState({ entitlement: await loadEntitlement(services.keyValues) });
 }
 
 /** While the store cannot be reached, the cached entitlement stands. */

@@ -2,7 +2,7 @@ import { MAX_TEMPLATES } from '@/constants/limits';
 import { reminderFromTemplate, templateFromReminder } from '@/rules/drafts';
 import { validated } from '@/rules/schemas/basics';
 import { templateSchema } from '@/rules/schemas/reminder';
-import { fromWallTime } from '@/rules/time';
+import { fromWallTime, timeOfDayOf } from '@/rules/time';
 import { countTemplates, findTemplate, removeTemplate, saveTemplate } from '@/storage/templates';
 import type { ReminderFields } from '@/types/reminder';
 import type { Template, TemplateFields } from '@/types/template';
@@ -55,17 +55,20 @@ export function deleteTemplate(app: App, id: string): void {
 /** Creates the template's reminder for the next matching time. A second tap adds no twin. */
 export function createFromTemplate(app: App, id: string): void {
   const fields = reminderFromTemplate(requireTemplate(app, id), app.services.clock.now());
-  const isAlreadySet = app.store
-    .getState()
-    .reminders.some(
-      ({ reminder, current }) =>
-        reminder.templateId === id &&
-        reminder.title === fields.title &&
-        current.dueAt === fields.dueAt,
-    );
-  if (isAlreadySet)
-    showNotice(app, { text: `Already set for ${describeTime(app, fromWallTime(fields.dueAt))}` });
-  else createReminder(app, fields, id);
+  const twin = app.store.getState().reminders.find(({ reminder, current }) => {
+    const isSameJob = reminder.templateId === id && reminder.title === fields.title;
+    const repeatsThen =
+      reminder.repeatRule && timeOfDayOf(current.dueAt) === timeOfDayOf(fields.dueAt);
+    return isSameJob && (repeatsThen || current.dueAt === fields.dueAt);
+  });
+
+  if (twin) {
+    showNotice(app, {
+      text: `Already set for ${describeTime(app, fromWallTime(twin.current.dueAt))}`,
+    });
+  } else {
+    createReminder(app, fields, id);
+  }
 }
 
 export function draftTemplate({ store }: App, reminder: ReminderFields): void {

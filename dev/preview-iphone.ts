@@ -19,8 +19,7 @@ const PHOTO = `data:image/svg+xml;base64,${btoa(`
 /** A newly installed phone whose clock runs by itself. Reloading the page starts another. */
 export async function startPreviewIphone(): Promise<FakeIphone> {
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const iphone = createFakeIphone(new Database(), new Date(), timeZone);
+  const iphone = createFakeIphone(new Database(), new Date());
   iphone.camera.disk.root = PHOTO;
   iphone.screenTime.picker.choice = MADE_UP_APPS.slice(0, 2);
 

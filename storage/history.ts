@@ -4,7 +4,8 @@ import type { HistoryEntry } from '@/types/history';
 /** The latest entries, newest first. The cost follows `limit`, not the size of History. */
 export function listHistory(db: Database, limit: number): HistoryEntry[] {
   return db.all<HistoryEntry>(
-    `SELECT occurrences.id AS occurrenceId, title, state, loggedAt, lateMin, proofId, fileUri
+    `SELECT occurrences.id AS occurrenceId, occurrences.dueAt,
+       title, state, loggedAt, lateMin, proofId, fileUri
      FROM occurrences INDEXED BY history
      JOIN reminders ON reminders.id = reminderId
      LEFT JOIN proofs ON proofs.id = proofId

@@ -18,7 +18,7 @@ export function startProcess(
   function watched<Part extends object>(partName: string, part: Part): Part {
     return new Proxy(part, {
       get(target, member: string) {
-        if (typeof target[member] !== 'function') return target[member];
+        if (typeof target[member] !== 'function' || member === 'isZoneStale') return target[member];
         return (...args) => {
           if (isAlive) beforeCall(`${partName}.${member}`, args);
           if (!isAlive && partName !== 'clock') throw new Error('The app has been killed');

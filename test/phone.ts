@@ -34,7 +34,7 @@ export async function startPhone({
 } = {}) {
   setZone(zone);
   const sqlite = new (await sqlJs).Database(databaseFile);
-  const iphone = createFakeIphone(sqlite, new Date(now), zone);
+  const iphone = createFakeIphone(sqlite, new Date(now));
   if (!firstLaunch) await finishOnboarding(iphone);
   beforeLaunch(iphone);
   const handset = createHandset(iphone);
@@ -101,6 +101,7 @@ function createHandset(iphone: FakeIphone) {
     /** A cold start from what was stored. */
     async openApp() {
       await handset.closeApp();
+      iphone.device.system.isZoneStale = false;
       running = startProcess(iphone, (call, args) => handset.beforeCall(call, args));
       app = await launch(running.services);
       await handset.settle();
@@ -126,9 +127,9 @@ function createHandset(iphone: FakeIphone) {
     waitSeconds: (seconds: number) =>
       handset.waitUntil(addMilliseconds(handset.now(), seconds * 1000)),
     waitMinutes: (minutes: number) => handset.waitSeconds(minutes * 60),
+    /** Node's `Date` follows at once. Set the device's `isZoneStale` to lag as Hermes does. */
     async travelTo(zone: string) {
       setZone(zone);
-      iphone.device.system.zone = zone;
     },
   };
   return handset;

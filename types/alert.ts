@@ -21,6 +21,8 @@ export interface AlertText {
   title: string;
   body: string;
   revision: number;
+  /** Sets the icon's badge to 1. */
+  marksIcon: boolean;
   /** Null on the alert that ends a focus session. The widget's top-up reads `overdueFrom`. */
   reminder: { id: string; overdueFrom: Moment } | null;
 }

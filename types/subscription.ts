@@ -11,7 +11,7 @@ export interface CachedEntitlement extends Entitlement {
   checkedAt: Instant;
 }
 
-export interface BillingPeriod {
+interface BillingPeriod {
   unit: 'day' | 'week' | 'month' | 'year';
   count: number;
 }

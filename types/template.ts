@@ -3,7 +3,7 @@ import type { Instant, TimeOfDay } from './time';
 
 export const TEMPLATE_CATEGORIES = ['routine', 'chore', 'study', 'habit', 'other'] as const;
 
-export type TemplateCategory = (typeof TEMPLATE_CATEGORIES)[number];
+type TemplateCategory = (typeof TEMPLATE_CATEGORIES)[number];
 
 export interface TemplateFields extends ReminderOptions {
   name: string;

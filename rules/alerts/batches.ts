@@ -32,8 +32,8 @@ export function nextAlerts(open: OpenReminder, now: Date, count: number): Alert[
 export function batchOf(open: OpenReminder, now: Date): Alert[] {
   const batch = nextAlerts(open, now, MAX_ALERTS_PER_OCCURRENCE);
   const comesBackDaily = batch[0].period === 'hour' || batch[0].period === 'day';
-  if (open.reminder.repeatRule || comesBackDaily) return batch;
-  // Nothing else would ring on the days after a distant one-time reminder.
+  if (comesBackDaily) return batch;
+  // Nothing else would ring on the days after a distant due time.
   const start = overdueFrom(open.current);
   const followUps = FOLLOWING_DAYS.map((days) => alertAt(addDays(start, days), now));
   return [...batch.slice(0, -followUps.length), ...followUps];

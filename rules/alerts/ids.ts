@@ -2,20 +2,34 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { addSeconds } from 'date-fns/addSeconds';
 import { min } from 'date-fns/min';
 import { toWholeSecond } from '@/rules/time';
-import type { Alert, AlertPeriod } from '@/types/alert';
+import type { Alert, AlertPeriod, AlertText } from '@/types/alert';
 import { wallClockMs } from './triggers';
 
 /**
  * An id spells out its trigger, so comparing ids is enough to tell whether iOS holds the right
  * alerts. The offset makes a change of zone replace them all. The widget's top-up reads this format.
  */
-export function alertId(occurrenceId: string, alert: Alert, revision: number): string {
+export function alertId(occurrenceId: string, alert: Alert, text: AlertText): string {
   const utcOffsetMin = -alert.at.getTimezoneOffset();
+  const revision = text.marksIcon ? `${text.revision}+badge` : text.revision;
   return [occurrenceId, alert.period, clockTimeOf(alert), utcOffsetMin, revision].join('|');
 }
 
 export function occurrenceIdOf(id: string): string {
   return id.split('|')[0];
+}
+
+export function idsByOccurrence(ids: string[]): Map<string, string[]> {
+  const groups = new Map<string, string[]>();
+  for (const id of ids) {
+    const occurrenceId = occurrenceIdOf(id);
+    groups.set(occurrenceId, [...(groups.get(occurrenceId) ?? []), id]);
+  }
+  return groups;
+}
+
+export function sameIds(some: string[], others: string[]): boolean {
+  return some.length === others.length && some.every((id) => others.includes(id));
 }
 
 /** When the occurrence next rings, going by the ids of what is pending. */

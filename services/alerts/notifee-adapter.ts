@@ -60,10 +60,10 @@ export function createNotifeeScheduler(notifee: Notifee, clock: Clock): AlertSch
     async scheduleBatch(occurrenceId, startAt, intervalMin, count, { period, ...text }) {
       if ((await permission()) !== 'granted') return 'denied';
       await notifee.setNotificationCategories([REMINDER_CATEGORY]);
-      const notification = toNotification(occurrenceId, text, clock.now());
+      const notification = toNotification(occurrenceId, text);
       await allFinished(
         alertsIn({ startAt, intervalMin, count, period }).map(async (alert) => {
-          const id = alertId(occurrenceId, alert, text.revision);
+          const id = alertId(occurrenceId, alert, text);
           const trigger = toTrigger(alert, clock.now());
           if (trigger) await notifee.createTriggerNotification({ ...notification, id }, trigger);
         }),

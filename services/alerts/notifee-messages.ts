@@ -25,13 +25,12 @@ export const TEST_NOTIFICATION: Notification = {
   ios: AUDIBLE,
 };
 
-export function toNotification(occurrenceId: string, text: AlertText, now: Date): Notification {
+export function toNotification(occurrenceId: string, text: AlertText): Notification {
   const { title, body, reminder } = text;
   if (!reminder) return { title, body, data: { focusSessionId: occurrenceId }, ios: AUDIBLE };
 
   const ios = { ...AUDIBLE, categoryId: REMINDER_CATEGORY.id, threadId: reminder.id };
-  // An alert can only set a fixed number. One that sync has not counted yet marks the icon with 1.
-  if (new Date(reminder.overdueFrom) > now) ios.badgeCount = 1;
+  if (text.marksIcon) ios.badgeCount = 1;
   const data = { reminderId: reminder.id, occurrenceId, overdueFrom: reminder.overdueFrom };
   return { title, body, data, ios };
 }

@@ -34,7 +34,8 @@ export function createStoreKitBilling(
       if (entitlement) return entitlement;
       // Being offline looks the same as having no subscription, so first see that the store answers.
       await loadPlans();
-      return NO_ENTITLEMENT;
+      // A purchase may have gone through while it did.
+      return (await activeEntitlement()) ?? NO_ENTITLEMENT;
     },
     manage: () => native.manageSubscription(),
     onChange: (listener) => native.addListener('onTransaction', listener),

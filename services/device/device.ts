@@ -1,8 +1,8 @@
 /** The small things that Dogged asks of the phone itself. */
 export interface Device {
   newId(): string;
-  /** The system's zone. `Date` may still be using the one that the app was launched in. */
-  zone(): string;
+  /** Whether the system's zone has changed while `Date` still uses the old one. */
+  isZoneStale(): boolean;
   /** Day 0 is Sunday. */
   calendarHabits(): { uses24HourClock: boolean; firstWeekday: number };
   onForeground(listener: () => unknown): void;

@@ -20,18 +20,21 @@ test('a reminder saved hours ahead rings 20 times a day if the app is never open
   expect(phone.rings(id)).toHaveLength(3 * 20);
 });
 
-test('a one-time reminder a month away also rings on each of the six days after', async () => {
-  const { phone, id } = await withReminder({ dueAt: '2027-03-01T09:00' });
+test.each([null, { kind: 'everyN', everyN: 14 } as const])(
+  'due in a month with the repeat %j, it also rings on the six days after',
+  async (repeatRule) => {
+    const { phone, id } = await withReminder({ dueAt: '2027-03-01T09:00', repeatRule });
 
-  await phone.leaveClosedUntil('2027-03-08T00:00Z');
+    await phone.leaveClosedUntil('2027-03-08T00:00Z');
 
-  expect(
-    phone
-      .rings(id)
-      .slice(14)
-      .map((ring) => ring.getDate()),
-  ).toEqual([2, 3, 4, 5, 6, 7]);
-});
+    expect(
+      phone
+        .rings(id)
+        .slice(14)
+        .map((ring) => ring.getDate()),
+    ).toEqual([2, 3, 4, 5, 6, 7]);
+  },
+);
 
 describe('a daily 11:00 at one minute, never opened', () => {
   async function ignoredUntil(time: string) {

@@ -125,3 +125,13 @@ test('a set whose only reminder is done can be deleted', async () => {
 
   expect(phone.state().appSets).toEqual([]);
 });
+
+test("a failed wake-up does not free a strict session's apps for changing", async () => {
+  const { phone, appSetId } = await withReminder();
+  phone.fail('screenTime.startWakeUp');
+  await phone.startFocus({ appSetId, strict: true });
+
+  await expect(phone.chooseAppsAgain(appSetId, ['Calculator'])).rejects.toThrow(
+    'blocking right now',
+  );
+});

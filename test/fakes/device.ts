@@ -2,7 +2,12 @@ import type { Device } from '@/services/device/device';
 
 export interface FakeDevice extends Device {
   /** The phone's own settings, for a test to change. */
-  system: { zone: string; uses24HourClock: boolean; firstWeekday: number; sendsShares: boolean };
+  system: {
+    isZoneStale: boolean;
+    uses24HourClock: boolean;
+    firstWeekday: number;
+    sendsShares: boolean;
+  };
   /** What the app has asked of the phone, in order. */
   requests: ('reload' | 'settings' | 'rating' | 'excludeFromBackups')[];
   sharedTexts: string[];
@@ -10,8 +15,8 @@ export interface FakeDevice extends Device {
   setOnline(online: boolean): void;
 }
 
-export function createFakeDevice(zone: string): FakeDevice {
-  const system = { zone, uses24HourClock: true, firstWeekday: 1, sendsShares: true };
+export function createFakeDevice(): FakeDevice {
+  const system = { isZoneStale: false, uses24HourClock: true, firstWeekday: 1, sendsShares: true };
   const requests: FakeDevice['requests'] = [];
   const sharedTexts: string[] = [];
   const foregroundListeners: (() => unknown)[] = [];
@@ -25,7 +30,7 @@ export function createFakeDevice(zone: string): FakeDevice {
     sharedTexts,
     // Counted, so that a seeded run repeats exactly.
     newId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
-    zone: () => system.zone,
+    isZoneStale: () => system.isZoneStale,
     calendarHabits: () => ({
       uses24HourClock: system.uses24HourClock,
       firstWeekday: system.firstWeekday,

@@ -35,11 +35,11 @@ export interface FakeIphone {
 }
 
 /** A phone on which Dogged has just been installed: nothing permitted, nothing bought. */
-export function createFakeIphone(sqlite: SqlJsDatabase, now: Date, zone: string): FakeIphone {
+export function createFakeIphone(sqlite: SqlJsDatabase, now: Date): FakeIphone {
   const clock = createFakeClock(now);
   return {
     clock,
-    device: createFakeDevice(zone),
+    device: createFakeDevice(),
     database: createSqlJsDatabase(sqlite),
     keyValues: createFakeKeyValues(),
     notificationCentre: createFakeNotificationCentre(clock),

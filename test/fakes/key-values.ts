@@ -12,5 +12,8 @@ export function createFakeKeyValues(): FakeKeyValues {
     async setItem(key, value) {
       items.set(key, value);
     },
+    async removeItem(key) {
+      items.delete(key);
+    },
   };
 }

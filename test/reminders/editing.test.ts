@@ -129,3 +129,11 @@ test('deleting a reminder removes its alerts and its block', async () => {
   expect([...phone.pendingAlerts(), ...phone.deliveredAlerts()]).toEqual([]);
   expect(phone.isBlocked('Mail')).toBe(false);
 });
+
+test('a deleted reminder that is not in History leaves no text behind', async () => {
+  const { phone, id } = await withReminder({ title: 'Clinic', notes: 'Door code 4471' });
+
+  await phone.deleteReminder(id);
+
+  expect(Buffer.from(phone.sqlite.export()).toString()).not.toMatch(/Clinic|Door code/);
+});

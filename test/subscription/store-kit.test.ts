@@ -59,3 +59,10 @@ test('no subscription proves nothing while the store fails', async () => {
 test('a restore that finds nothing is empty', async () => {
   expect(await billingOver({}).restore()).toBeNull();
 });
+
+test('a purchase made while the store was being checked counts', async () => {
+  const answers = [null, subscription];
+  const billing = billingOver({ currentSubscription: async () => answers.shift() });
+
+  expect(await billing.getEntitlement()).toMatchObject({ active: true });
+});

@@ -62,3 +62,12 @@ test('the 501st template is refused', async () => {
 
   await expect(phone.addTemplate()).rejects.toThrow('up to 500 templates');
 });
+
+test('Use adds no twin of a repeat that is overdue', async () => {
+  const { phone, templateId } = await usedOnFridayAt2000({ repeatRule: { kind: 'daily' } });
+  await phone.waitUntil('2027-02-06T20:00Z');
+
+  await phone.act((app) => createFromTemplate(app, templateId));
+
+  expect(phone.state().reminders).toHaveLength(1);
+});
