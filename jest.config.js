@@ -1,5 +1,3 @@
-const { transformIgnorePatterns } = require('jest-expo/ios/jest-preset');
-
 module.exports = {
   preset: 'jest-expo/ios',
   resolver: 'react-native-worklets/jest/resolver',
@@ -14,7 +12,4 @@ module.exports = {
     // Metro takes this one's source. Its CommonJS build has lost its worklets.
     '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
   },
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@shopify/flash-list|'),
-  ),
 };

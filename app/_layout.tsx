@@ -37,6 +37,8 @@ export default function RootLayout(): ReactNode {
       )}
     >
       <Stack.Screen name="(tabs)" />
+      {/* Not animated, because iOS cannot open the camera over a screen that is still arriving. */}
+      <Stack.Screen name="proof/[occurrenceId]" options={{ animation: 'none' }} />
       {SHEETS.map((name) => (
         <Stack.Screen key={name} name={name} options={{ presentation: 'modal' }} />
       ))}

@@ -1,6 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { formatDayAndTime, formatTime } from '@/utils/format';
-import { useApp, useAppState } from './use-app';
+import { useApp } from './use-app';
 
 /** Several times a second, so that a countdown never seems to skip one. */
 const TICK_MS = 250;
@@ -24,24 +23,4 @@ export function useClock<Value extends string | number | boolean>(
 ): Value {
   const { clock } = useApp().services;
   return useSyncExternalStore(subscribe, () => read(clock.now()));
-}
-
-export interface TimeFormats {
-  time(at: Date): string;
-  dayAndTime(at: Date): string;
-}
-
-export function useTimeFormats(): TimeFormats {
-  const now = useAppState((state) => state.now);
-  const uses24HourClock = useAppState((state) => state.uses24HourClock);
-  return {
-    time: (at) => formatTime(at, uses24HourClock),
-    dayAndTime: (at) => formatDayAndTime(at, now, uses24HourClock),
-  };
-}
-
-/** The seven day numbers, from the one that starts the user's week. */
-export function useWeek(): number[] {
-  const firstWeekday = useAppState((state) => state.firstWeekday);
-  return Array.from({ length: 7 }, (_, index) => (firstWeekday + index) % 7);
 }

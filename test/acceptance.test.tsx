@@ -105,7 +105,7 @@ test('acceptance 8: a strict session cannot be left, and lifts its block on time
   const phone = await startPhone({ now: '2027-02-01T08:00Z' });
   await phone.addAppSet(['Mail']);
   const user = await openScreens(phone, '/focus');
-  await user.fire(screen.getByLabelText('Focus length'), 'valueChange', 10);
+  await user.slide('Focus length', 10);
   await user.turn('Block apps', true);
   await user.turn('Strict', true);
 

@@ -35,10 +35,20 @@ export async function openScreens(phone: Phone, initialUrl = '/') {
   const fire = (element, event: string, ...args: unknown[]) =>
     meanwhile(() => void fireEvent(element, event, ...args));
 
+  const tapAtOnce = (name: Name, role = 'button') =>
+    fire(screen.getByRole(role, { name }), 'press');
+
   return {
     meanwhile,
     fire,
-    tap: (name: Name, role = 'button') => fire(screen.getByRole(role, { name }), 'press'),
+    tapAtOnce,
+    /** Taps after a moment's look, so that it is not taken for half of a double tap. */
+    async tap(name: Name, role?: string) {
+      await meanwhile(() => {});
+      await tapAtOnce(name, role);
+    },
+    slide: (label: string, value: number) =>
+      fire(screen.getByLabelText(label).children[0], 'valueChange', value),
     doubleTap(name: Name) {
       const button = screen.getByRole('button', { name });
       return meanwhile(() => [button, button].forEach((same) => fireEvent.press(same)));
@@ -53,11 +63,7 @@ export async function openScreens(phone: Phone, initialUrl = '/') {
       }),
     swipe: (title: string, direction: 'left' | 'right') =>
       fire(screen.getByText(title), 'swipeableWillOpen', direction),
-    waitSeconds: (seconds: number) =>
-      meanwhile(async () => {
-        await phone.waitSeconds(seconds);
-        jest.advanceTimersByTime(Math.min(seconds, 1) * 1000);
-      }),
+    waitSeconds: (seconds: number) => meanwhile(() => phone.waitSeconds(seconds)),
     waitMinutes: (minutes: number) => meanwhile(() => phone.waitMinutes(minutes)),
   };
 }

@@ -11,7 +11,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/use-action';
 import { useApp } from '@/hooks/use-app';
-import { useTimeFormats } from '@/hooks/use-clock';
+import { useTimeFormats } from '@/hooks/use-calendar';
 import { useConfirm } from '@/hooks/use-confirm';
 import { findProof } from '@/storage/proofs';
 

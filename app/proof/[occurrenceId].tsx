@@ -5,7 +5,6 @@ import { Missing } from '@/components/shell/Missing';
 import { useApp } from '@/hooks/use-app';
 import { findByCurrentOccurrence } from '@/storage/open-reminders';
 
-/** Pushed rather than presented: iOS cannot open the camera over a sheet that is still rising. */
 export default function ProofCaptureScreen(): ReactNode {
   const { occurrenceId } = useLocalSearchParams<{ occurrenceId: string }>();
   const { db } = useApp();

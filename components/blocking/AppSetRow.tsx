@@ -31,6 +31,7 @@ export function AppSetRow({ value, error, onChange }: AppSetRowProps): ReactNode
       icon="lock"
       title="Block apps"
       caption={hasAccess ? undefined : NEEDS_SCREEN_TIME}
+      // If access goes while no set is chosen, turning the switch off is the only way to save.
       disabled={!hasAccess && value !== NO_SET_CHOSEN}
       value={value !== null}
       onChange={(isOn) => onChange(isOn ? obviousChoice : null)}

@@ -32,6 +32,7 @@ export function NameSheet({ title, name, counts, onSave, onClose }: NameSheetPro
 
   return (
     <Sheet
+      holdsInput
       title={title}
       onClose={onClose}
       right={<Button title="Save" label="Save name" onPress={save} />}

@@ -6,7 +6,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Touchable } from '@/components/ui/Touchable';
 import { Wrap } from '@/components/ui/Wrap';
 import { photoRoute } from '@/constants/routes';
-import { useTimeFormats } from '@/hooks/use-clock';
+import { useTimeFormats } from '@/hooks/use-calendar';
 import { useDatabase } from '@/hooks/use-database';
 import { listLatestProofs } from '@/storage/proofs';
 

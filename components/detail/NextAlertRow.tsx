@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
+import { fixNotifications } from '@/actions/permissions';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
+import { useAction } from '@/hooks/use-action';
 import { useAppState } from '@/hooks/use-app';
-import { useClock, useTimeFormats } from '@/hooks/use-clock';
+import { useTimeFormats } from '@/hooks/use-calendar';
+import { useClock } from '@/hooks/use-clock';
 import { nextAlertAt } from '@/rules/alerts/ids';
 import type { OpenReminder } from '@/types/reminder';
 import { formatMinutes } from '@/utils/format';
 
 /** Reads what iOS really holds, so it never promises an alert that will not come. */
 export function NextAlertRow({ open: { reminder, current } }: { open: OpenReminder }): ReactNode {
+  const run = useAction();
   const formats = useTimeFormats();
   const pendingIds = useAppState((state) => state.pendingAlertIds);
   const access = useAppState((state) => state.notificationAccess);
@@ -23,6 +28,14 @@ export function NextAlertRow({ open: { reminder, current } }: { open: OpenRemind
         tone="error"
         title="No alert will ring"
         caption="Notifications are off"
+        accessory={
+          <Button
+            variant="raised"
+            title="Fix"
+            label="Fix notifications"
+            onPress={() => run(fixNotifications)}
+          />
+        }
       />
     );
   }
@@ -39,7 +52,7 @@ export function NextAlertRow({ open: { reminder, current } }: { open: OpenRemind
     <Row
       icon="bell"
       title={`Next alert ${nextAlert}`}
-      caption={`Repeat interval ${formatMinutes(reminder.alertIntervalMin)}`}
+      caption={`Alert interval ${formatMinutes(reminder.alertIntervalMin)}`}
     />
   );
 }

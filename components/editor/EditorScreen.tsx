@@ -1,5 +1,4 @@
 import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   FormProvider,
@@ -14,8 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SPACE } from '@/constants/layout';
 import { useSlowAction } from '@/hooks/use-action';
-import { useConfirm } from '@/hooks/use-confirm';
-import { useHoldsDraft } from '@/hooks/use-zone-reload';
+import { useDraftGuard } from '@/hooks/use-draft-guard';
 import { FieldOffsets } from './Field';
 
 interface EditorScreenProps<Fields extends FieldValues> {
@@ -36,30 +34,22 @@ export function EditorScreen<Fields extends FieldValues>({
   children,
 }: EditorScreenProps<Fields>): ReactNode {
   const [run] = useSlowAction();
-  const confirm = useConfirm();
   const navigation = useNavigation();
   const scroll = useRef<ScrollView>(null);
   const [offsets] = useState(() => new Map<string, number>());
   const [ending, setEnding] = useState<'saved' | 'deleted' | null>(null);
-  useHoldsDraft();
-
-  usePreventRemove(form.formState.isDirty && !ending, async ({ data }) => {
-    const message = "What you've entered here will be lost.";
-    if (
-      await confirm({
-        title: 'Discard changes?',
-        message,
-        action: 'Discard',
-        decline: 'Keep editing',
-      })
-    ) {
-      navigation.dispatch(data.action);
-    }
+  useDraftGuard(form.formState.isDirty && !ending, {
+    title: 'Discard changes?',
+    message: "What you've entered here will be lost.",
+    action: 'Discard',
+    decline: 'Keep editing',
   });
+
   useEffect(() => {
-    if (ending === 'saved') router.back();
-    if (ending === 'deleted') router.dismissAll();
-  }, [ending]);
+    if (!ending) return;
+    const isOverDetail = navigation.getState()?.routes.at(-2)?.name === 'reminder/[id]';
+    router.dismiss(ending === 'deleted' && isOverDetail ? 2 : 1);
+  }, [ending, navigation]);
 
   function scrollToFirst(errors: FieldErrors<Fields>): void {
     const top = Math.min(...Object.keys(errors).map((name) => offsets.get(name) ?? 0));

@@ -24,7 +24,7 @@ export function OverdueFields(): ReactNode {
       <SectionTitle title="When overdue" />
       <Field name="blockAppSetId">
         <Group>
-          <Row icon="bell" title="Alert again every">
+          <Row icon="bell" title="Alert interval" caption="How soon it rings again">
             <Chips
               tight
               label="Alert interval"

@@ -98,7 +98,7 @@ export function ReminderForm({ editing }: { editing?: OpenReminder }): ReactNode
       />
       <WordsField name="notes" label="Notes" multiline />
       <SectionTitle title="When" />
-      <DueField />
+      <DueField isNew={!editing} />
       <RepeatField weekday={dayOf(dueAt).getDay()} />
       <OverdueFields />
       <Button title="Save as template" onPress={saveAsTemplate} />

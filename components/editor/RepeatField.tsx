@@ -4,7 +4,7 @@ import { Chips } from '@/components/ui/Chips';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
-import type { ReminderOptions, RepeatRule } from '@/types/reminder';
+import type { Schedule, RepeatRule } from '@/types/reminder';
 import { DayCountField } from './DayCountField';
 import { Field } from './Field';
 import { WeekdayPicker } from './WeekdayPicker';
@@ -20,8 +20,10 @@ type Kind = keyof typeof TITLES;
 
 /** `weekday` is the day that a weekly repeat starts with. */
 export function RepeatField({ weekday }: { weekday: number }): ReactNode {
-  const { field, fieldState } = useController<ReminderOptions, 'repeatRule'>({
+  const { field, fieldState } = useController<Schedule, 'repeatRule'>({
     name: 'repeatRule',
+    // A time that has passed is fine for a repeat.
+    rules: { deps: ['dueAt'] },
   });
   const rule = field.value;
 

@@ -26,6 +26,14 @@ export function TemplateForm({ id, initial }: { id?: string; initial: TemplateFi
     resolver: valibotResolver(templateSchema),
   });
 
+  /** The title follows the name until it is given words of its own. */
+  function rename(newName: string): void {
+    const { name, title } = form.getValues();
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    form.setValue('name', newName, options);
+    if (initial.title === '' && title === name) form.setValue('title', newName, options);
+  }
+
   async function save(fields: TemplateFields): Promise<boolean> {
     if (id) editTemplate(app, id, fields);
     else createTemplate(app, fields);
@@ -46,7 +54,13 @@ export function TemplateForm({ id, initial }: { id?: string; initial: TemplateFi
       onSave={save}
       deletion={id ? { title: 'Delete template', onDelete: () => remove(id) } : undefined}
     >
-      <WordsField name="name" label="Template name" autoFocus={!id} returnKeyType="done" />
+      <WordsField
+        name="name"
+        label="Template name"
+        autoFocus={!id}
+        onChangeText={rename}
+        returnKeyType="done"
+      />
       <Controller
         control={form.control}
         name="category"

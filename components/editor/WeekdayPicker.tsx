@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { WEEKDAY_NAMES } from '@/constants/labels';
 import { RADIUS } from '@/constants/layout';
-import { useWeek } from '@/hooks/use-clock';
+import { useWeek } from '@/hooks/use-calendar';
 import { themedStyles } from '@/hooks/use-theme';
 
 interface WeekdayPickerProps {

@@ -4,7 +4,7 @@ import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Text } from '@/components/ui/Text';
-import { useTimeFormats } from '@/hooks/use-clock';
+import { useTimeFormats } from '@/hooks/use-calendar';
 import type { FocusSession } from '@/types/focus';
 import { capitalize, formatMinutes } from '@/utils/format';
 

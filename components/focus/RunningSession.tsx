@@ -10,7 +10,7 @@ import { Wrap } from '@/components/ui/Wrap';
 import { SPACE } from '@/constants/layout';
 import { useAction } from '@/hooks/use-action';
 import { useAppState } from '@/hooks/use-app';
-import { useTimeFormats } from '@/hooks/use-clock';
+import { useTimeFormats } from '@/hooks/use-calendar';
 import { useConfirm } from '@/hooks/use-confirm';
 import { focusEndsAt } from '@/rules/focus';
 import type { FocusSession } from '@/types/focus';

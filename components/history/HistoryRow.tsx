@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,14 +10,19 @@ import { Wrap } from '@/components/ui/Wrap';
 import { STATE_TONES } from '@/constants/labels';
 import { SPACE } from '@/constants/layout';
 import { photoRoute } from '@/constants/routes';
-import { useTimeFormats } from '@/hooks/use-clock';
+import { useAppState } from '@/hooks/use-app';
+import { useTimeFormats } from '@/hooks/use-calendar';
+import { dayOf } from '@/rules/time';
 import type { HistoryEntry } from '@/types/history';
-import { formatMinutes } from '@/utils/format';
+import { formatDay, formatMinutes } from '@/utils/format';
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { title, state, loggedAt, proofId, fileUri } = entry;
   const time = useTimeFormats().time(new Date(loggedAt));
   const outcome = describeOutcome(entry);
+  const now = useAppState((appState) => appState.now);
+  const day = dayOf(entry.dueAt);
+  const dueDay = isSameDay(day, loggedAt) ? null : `Due ${formatDay(day, now)}`;
   const press = proofId
     ? {
         label: `${title}. ${time}. ${outcome}. View photo`,
@@ -34,6 +40,11 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
               {time}
             </Text>
             <Badge tint={STATE_TONES[state]} text={outcome} />
+            {dueDay && (
+              <Text variant="meta" ink="muted">
+                {dueDay}
+              </Text>
+            )}
           </Wrap>
         </View>
         {fileUri !== null && <ProofImage fileUri={fileUri} style={styles.thumbnail} />}

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { App } from '@/actions/app';
 import { showProblem } from '@/actions/messages';
-import { changeSettings } from '@/actions/settings';
+import { finishOnboarding } from '@/actions/settings';
 import { Button } from '@/components/ui/Button';
 import { Group } from '@/components/ui/Group';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -27,7 +27,7 @@ export function Onboarding(): ReactNode {
 
   async function moveOn(app: App): Promise<void> {
     if (index < STEPS.length - 1) setIndex(index + 1);
-    else await changeSettings(app, { onboardingDone: true });
+    else await finishOnboarding(app);
   }
 
   async function askAndMoveOn(app: App): Promise<void> {
@@ -61,7 +61,7 @@ export function Onboarding(): ReactNode {
 
   return (
     <Screen header={<View style={styles.top} />} footer={footer}>
-      <ScrollBody>
+      <ScrollBody key={index}>
         <View style={styles.page}>
           <IconDisc icon={icon} size={160} />
           <Text variant="title" centred>

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
 import { STATE_TONES } from '@/constants/labels';
 import { useAction } from '@/hooks/use-action';
-import { useTimeFormats } from '@/hooks/use-clock';
+import { useTimeFormats } from '@/hooks/use-calendar';
 import { useReminderActions } from '@/hooks/use-reminder-actions';
 import { fromWallTime } from '@/rules/time';
 import type { OpenReminder } from '@/types/reminder';

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { FailedJobBanners } from '@/components/today/StatusBanners';
+import { FailedJobBanners } from '@/components/shell/FailedJobBanners';
 import { Banner } from '@/components/ui/Banner';
-import { TitleHeader } from '@/components/ui/Header';
+import { BarHeader, TitleHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Wrap } from '@/components/ui/Wrap';
 import { useAppState } from '@/hooks/use-app';
+import { useIsInTabs } from '@/hooks/use-is-in-tabs';
 import { withCompletedInPlace } from '@/rules/today';
 import type { OpenReminder } from '@/types/reminder';
 import { LapsedReminder } from './LapsedReminder';
@@ -26,13 +27,16 @@ export function Paywall(): ReactNode {
   const items: Item[] =
     reminders.length > 0 ? ['stillRinging', ...due, 'offer', ...scheduled] : ['emblem', 'offer'];
 
+  const isInTabs = useIsInTabs();
+  const openSettings = (): void =>
+    isInTabs ? router.navigate('/settings') : router.dismissTo('/settings');
+  const Header = isInTabs ? TitleHeader : BarHeader;
   const settings = <IconButton icon="settings" label="Open Settings" onPress={openSettings} />;
   return (
-    <Screen header={<TitleHeader title="Subscribe to Dogged" right={settings} />}>
+    <Screen header={<Header title="Subscribe to Dogged" right={settings} />}>
       <List
         data={items}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.current.id)}
-        getItemType={(item) => (typeof item === 'string' ? item : 'reminder')}
         renderItem={renderItem}
         ListHeaderComponent={FailedJobBanners}
       />
@@ -40,17 +44,12 @@ export function Paywall(): ReactNode {
   );
 }
 
-function openSettings(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/settings');
-}
-
 function renderItem({ item }: { item: Item }): ReactElement {
   if (item === 'offer') return <Offer />;
   if (item === 'emblem') {
     return (
       <Wrap centred>
-        <IconDisc icon="bell" size={112} />
+        <IconDisc icon="bell" size={64} />
       </Wrap>
     );
   }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { submitProof } from '@/actions/proofs';
 import { QuickSnooze } from '@/components/reminders/QuickSnooze';
@@ -13,9 +13,9 @@ import { Wrap } from '@/components/ui/Wrap';
 import { RADIUS } from '@/constants/layout';
 import { useSlowAction } from '@/hooks/use-action';
 import { useClock } from '@/hooks/use-clock';
+import { useDraftGuard } from '@/hooks/use-draft-guard';
 import { useDraftPhoto } from '@/hooks/use-draft-photo';
 import { themedStyles } from '@/hooks/use-theme';
-import { useHoldsDraft } from '@/hooks/use-zone-reload';
 import { hasComeDue } from '@/rules/occurrences';
 import type { DraftPhoto } from '@/types/proof';
 import type { OpenReminder } from '@/types/reminder';
@@ -27,13 +27,20 @@ export function ProofCapture({ open: { reminder, current } }: { open: OpenRemind
   const [isSubmitted, setSubmitted] = useState(false);
   const canSnooze = useClock((now) => hasComeDue(current, now));
   const windowHeight = useWindowDimensions().height;
-  useHoldsDraft();
+  useDraftGuard(draft !== null && !isSubmitted, {
+    title: 'Discard this photo?',
+    message: "It hasn't been submitted, so the reminder isn't done.",
+    action: 'Discard',
+    decline: 'Keep it',
+  });
+  useEffect(() => {
+    if (isSubmitted) router.back();
+  }, [isSubmitted]);
 
   const submit = (photo: DraftPhoto): Promise<void> =>
     run(async (app) => {
       await submitProof(app, current.id, photo);
       setSubmitted(true);
-      router.back();
     });
 
   const camera =

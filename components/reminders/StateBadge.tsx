@@ -2,11 +2,12 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { STATE_TONES } from '@/constants/labels';
-import { useClock, useTimeFormats, type TimeFormats } from '@/hooks/use-clock';
-import { overdueFrom } from '@/rules/occurrences';
+import { useTimeFormats } from '@/hooks/use-calendar';
+import { useClock } from '@/hooks/use-clock';
 import { fromWallTime } from '@/rules/time';
 import type { Occurrence } from '@/types/reminder';
-import { capitalize, formatMinutes } from '@/utils/format';
+import { formatMinutes } from '@/utils/format';
+import { describeState } from './words';
 
 /** "Scheduled", "Snoozed until 14:30", or "Overdue 12 min", which keeps itself up to date. */
 export function StateBadge({ occurrence }: { occurrence: Occurrence }): ReactNode {
@@ -17,10 +18,4 @@ export function StateBadge({ occurrence }: { occurrence: Occurrence }): ReactNod
   );
   const text = lateMin > 0 ? `${words} ${formatMinutes(lateMin)}` : words;
   return <Badge text={text} tint={STATE_TONES[occurrence.state]} />;
-}
-
-export function describeState(occurrence: Occurrence, formats: TimeFormats): string {
-  if (occurrence.state === 'snoozed')
-    return `Snoozed until ${formats.time(overdueFrom(occurrence))}`;
-  return capitalize(occurrence.state);
 }

@@ -4,10 +4,11 @@ import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { WEEKDAY_NAMES } from '@/constants/labels';
 import { RADIUS } from '@/constants/layout';
-import { useWeek } from '@/hooks/use-clock';
+import { useWeek } from '@/hooks/use-calendar';
 import { themedStyles } from '@/hooks/use-theme';
 import { weekdaysOf } from '@/rules/repeats';
 import type { RepeatRule } from '@/types/reminder';
+import { describeRepeat } from './words';
 
 /** Seven lettered dots, or words for a repeat that does not follow the week. */
 export function WeekdayDots({ rule }: { rule: RepeatRule | null }): ReactNode {
@@ -33,19 +34,6 @@ export function WeekdayDots({ rule }: { rule: RepeatRule | null }): ReactNode {
       ))}
     </View>
   );
-}
-
-export function describeRepeat(rule: RepeatRule): string {
-  switch (rule.kind) {
-    case 'daily':
-      return 'Every day';
-    case 'weekdays':
-      return 'Every weekday';
-    case 'weekly':
-      return `Every ${rule.daysOfWeek.map((day) => WEEKDAY_NAMES[day]).join(', ')}`;
-    case 'everyN':
-      return rule.everyN === 1 ? 'Every day' : `Every ${rule.everyN} days`;
-  }
 }
 
 const useStyles = themedStyles((colors) => ({

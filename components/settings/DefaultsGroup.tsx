@@ -23,10 +23,10 @@ export function DefaultsGroup(): ReactNode {
           onChoose={(defaultSnoozeMin) => run((app) => changeSettings(app, { defaultSnoozeMin }))}
         />
       </Row>
-      <Row icon="repeat" title="Repeat interval" caption="For new reminders">
+      <Row icon="bell" title="Alert interval" caption="For new reminders">
         <Chips
           tight
-          label="Default repeat interval"
+          label="Default alert interval"
           options={ALERT_INTERVALS_MIN}
           chosen={settings.defaultAlertIntervalMin}
           titleOf={formatMinutes}

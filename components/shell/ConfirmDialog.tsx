@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Button } from '@/components/ui/Button';
@@ -7,6 +7,7 @@ import { Wrap } from '@/components/ui/Wrap';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { ConfirmContext, type Confirm, type Question } from '@/hooks/use-confirm';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { themedStyles } from '@/hooks/use-theme';
 
 interface OpenQuestion extends Question {
@@ -20,7 +21,10 @@ interface OpenQuestion extends Question {
 export function ConfirmDialog({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const [question, setQuestion] = useState<OpenQuestion | null>(null);
+  const guard = useDoubleTapGuard(question);
   useAnnouncement(question?.title);
+  // A question that another replaces counts as declined, so that nothing waits on it for ever.
+  useEffect(() => () => question?.resolve(false), [question]);
 
   const confirm = useCallback<Confirm>((asked) => {
     Keyboard.dismiss();
@@ -54,7 +58,7 @@ export function ConfirmDialog({ children }: { children: ReactNode }): ReactNode 
               <Text variant="heading">{question.title}</Text>
               <Text ink="muted">{question.message}</Text>
             </ScrollView>
-            <Wrap style={styles.buttons}>
+            <Wrap style={[styles.buttons, guard]}>
               <Button title={question.decline ?? 'Cancel'} onPress={() => answer(false)} />
               <Button
                 title={question.action}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Onboarding } from '@/components/onboarding/Onboarding';
 import { Paywall } from '@/components/paywall/Paywall';
 import { useAppState } from '@/hooks/use-app';
@@ -13,7 +13,9 @@ export function Gate({ route, children }: { route: string; children: ReactNode }
   const onboardingDone = useAppState((state) => state.settings.onboardingDone);
   const entitlement = useAppState((state) => state.entitlement);
   const unlocked = useClock((now) => isUnlocked(entitlement, now));
+  // A lapse does not take an open editor's draft away. Its Save refuses instead.
+  const [keepsDraft] = useState(unlocked && route.endsWith('-editor'));
 
   if (!onboardingDone) return <Onboarding />;
-  return unlocked || OPEN_ROUTES.includes(route) ? children : <Paywall />;
+  return unlocked || keepsDraft || OPEN_ROUTES.includes(route) ? children : <Paywall />;
 }

@@ -4,11 +4,22 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import type { App } from '@/actions/app';
 import { launch } from '@/actions/launch';
+import { MessageAnnouncer } from '@/components/ui/Messages';
 import { AppContext } from '@/hooks/use-app';
 import type { Services } from '@/services/services';
 import { ErrorScreen } from './ErrorScreen';
 
 type Outcome = { app: App } | { error: unknown };
+
+/** iOS can mount a new root in the same JavaScript, and two apps would run overlapping syncs. */
+const launched = new WeakMap<Services, App>();
+
+async function launchOnce(services: Services): Promise<App> {
+  await loadFont(Feather.font);
+  const app = launched.get(services) ?? (await launch(services));
+  launched.set(services, app);
+  return app;
+}
 
 /** Launches the app behind the splash screen, then shows its children or what went wrong. */
 export function Launcher({
@@ -21,12 +32,10 @@ export function Launcher({
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   const start = useCallback(() => {
-    loadFont(Feather.font)
-      .then(() => launch(services))
-      .then(
-        (app) => setOutcome({ app }),
-        (error) => setOutcome({ error }),
-      );
+    launchOnce(services).then(
+      (app) => setOutcome({ app }),
+      (error) => setOutcome({ error }),
+    );
   }, [services]);
   useEffect(start, [start]);
   useEffect(() => {
@@ -39,5 +48,10 @@ export function Launcher({
       <ErrorScreen heading="Dogged can't open your data" error={outcome.error} onRetry={start} />
     );
   }
-  return <AppContext value={outcome.app}>{children}</AppContext>;
+  return (
+    <AppContext value={outcome.app}>
+      <MessageAnnouncer />
+      {children}
+    </AppContext>
+  );
 }

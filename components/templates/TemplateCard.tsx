@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { OptionIcons } from '@/components/reminders/OptionIcons';
-import { describeRepeat, WeekdayDots } from '@/components/reminders/WeekdayDots';
+import { WeekdayDots } from '@/components/reminders/WeekdayDots';
+import { describeRepeat } from '@/components/reminders/words';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
-import { useTimeFormats } from '@/hooks/use-clock';
+import { useTimeFormats } from '@/hooks/use-calendar';
 import { fromTimeOfDay } from '@/rules/time';
 import type { Template } from '@/types/template';
 import { capitalize } from '@/utils/format';

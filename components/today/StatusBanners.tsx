@@ -1,29 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { discardCrashReports, sendCrashReports } from '@/actions/diagnostics';
-import { retryJobs } from '@/actions/launch';
 import { fixNotifications } from '@/actions/permissions';
-import type { Job } from '@/actions/store';
 import { RepickBanner, ScreenTimeBanner } from '@/components/blocking/ScreenTimeBanner';
+import { FailedJobBanners } from '@/components/shell/FailedJobBanners';
 import { Banner } from '@/components/ui/Banner';
 import { SPACE } from '@/constants/layout';
 import { useAction } from '@/hooks/use-action';
 import { useAppState } from '@/hooks/use-app';
-
-const FAILURES: Record<Job, string> = {
-  reading: "Your reminders couldn't be read",
-  saving: "Changes couldn't be saved",
-  notificationAccess: "Notification access couldn't be checked",
-  alerts: "Alerts couldn't be scheduled",
-  screenTimeAccess: "Screen Time access couldn't be checked",
-  blocking: "App blocking couldn't be updated",
-  liveActivities: "Live Activities couldn't be updated",
-  widgets: "Widgets couldn't be updated",
-  photos: "Unused photos couldn't be removed",
-  backups: "Your data couldn't be kept out of backups",
-  subscription: "Your subscription couldn't be checked",
-  diagnostics: "Crash reports couldn't be read",
-};
 
 /** Whatever is keeping Dogged from doing its job, each with its remedy. */
 export function StatusBanners(): ReactNode {
@@ -57,19 +41,6 @@ export function StatusBanners(): ReactNode {
       )}
     </View>
   );
-}
-
-export function FailedJobBanners(): ReactNode {
-  const run = useAction();
-  const failedJobs = useAppState((state) => state.failedJobs);
-  return Object.entries(failedJobs).map(([job, error]) => (
-    <Banner
-      key={job}
-      tint="error"
-      text={`${FAILURES[job as Job]}: ${error}`}
-      action={{ title: 'Retry', onPress: () => run(retryJobs) }}
-    />
-  ));
 }
 
 const styles = StyleSheet.create({ stack: { gap: SPACE.s } });

@@ -25,10 +25,9 @@ export function TodayList(): ReactNode {
     <List
       data={items}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.kind}
       renderItem={renderItem}
       ListHeaderComponent={StatusBanners}
-      ListFooterComponent={<View style={styles.clearOfPlus} />}
+      ListFooterComponent={<View style={styles.clearOfPlusAndUndo} />}
     />
   );
 }
@@ -53,7 +52,7 @@ function OverdueCount(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  clearOfPlus: { height: 72 },
+  clearOfPlusAndUndo: { height: 120 },
   count: {
     backgroundColor: colors.error,
     borderRadius: RADIUS.pill,

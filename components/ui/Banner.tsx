@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tint } from '@/constants/colors';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useColors } from '@/hooks/use-theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MaxTextScale, Text } from './Text';
 import { Touchable } from './Touchable';
+
+const BESIDE_BUTTONS_TEXT_SCALE = 1.7;
 
 interface BannerProps {
   tint: Tint;
@@ -23,29 +25,32 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const { ground, ink } = useColors().tints[tint];
+  const maxScale = use(MaxTextScale) ?? BESIDE_BUTTONS_TEXT_SCALE;
   return (
-    <View style={[styles.banner, { backgroundColor: ground }]}>
-      <Icon name={icon} color={ink} />
-      <Text variant="meta" style={[styles.text, { color: ink }]}>
-        {text}
-      </Text>
-      {action && (
-        <Touchable
-          label={action.label ?? action.title}
-          onPress={action.onPress}
-          style={styles.button}
-        >
-          <Text variant="strong" style={{ color: ink }}>
-            {action.title}
-          </Text>
-        </Touchable>
-      )}
-      {onDismiss && (
-        <Touchable label="Dismiss" onPress={onDismiss} style={styles.button}>
-          <Icon name="x" color={ink} />
-        </Touchable>
-      )}
-    </View>
+    <MaxTextScale value={maxScale}>
+      <View style={[styles.banner, { backgroundColor: ground }]}>
+        <Icon name={icon} color={ink} />
+        <Text variant="meta" style={[styles.text, { color: ink }]}>
+          {text}
+        </Text>
+        {action && (
+          <Touchable
+            label={action.label ?? action.title}
+            onPress={action.onPress}
+            style={styles.button}
+          >
+            <Text variant="strong" style={{ color: ink }}>
+              {action.title}
+            </Text>
+          </Touchable>
+        )}
+        {onDismiss && (
+          <Touchable label="Dismiss" onPress={onDismiss} style={styles.button}>
+            <Icon name="x" color={ink} />
+          </Touchable>
+        )}
+      </View>
+    </MaxTextScale>
   );
 }
 

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MaxTextScale, Text } from './Text';
+
+const BAR_TEXT_SCALE = 1.3;
 
 interface TitleHeaderProps {
   title: string;
@@ -14,17 +16,19 @@ interface TitleHeaderProps {
 /** The large title of a tab. */
 export function TitleHeader({ title, subtitle, right }: TitleHeaderProps): ReactNode {
   return (
-    <View style={[styles.header, styles.large]}>
-      <View style={styles.middle}>
-        <Text variant="title">{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="meta" ink="muted">
-            {subtitle}
-          </Text>
-        )}
+    <MaxTextScale value={BAR_TEXT_SCALE}>
+      <View style={[styles.header, styles.large]}>
+        <View style={styles.middle}>
+          <Text variant="title">{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="meta" ink="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {right}
       </View>
-      {right}
-    </View>
+    </MaxTextScale>
   );
 }
 
@@ -38,32 +42,33 @@ interface BarHeaderProps {
 /** The bar of a pushed screen or a sheet. */
 export function BarHeader({ title, left, right }: BarHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
-      <View style={styles.left}>
-        {left ?? <IconButton icon="chevron-left" label="Back" onPress={() => router.back()} />}
+    <MaxTextScale value={BAR_TEXT_SCALE}>
+      <View style={styles.header}>
+        <View style={styles.left}>
+          {left ?? <IconButton icon="chevron-left" label="Back" onPress={() => router.back()} />}
+        </View>
+        <View style={styles.middle}>
+          {title !== undefined && (
+            <Text variant="heading" centred>
+              {title}
+            </Text>
+          )}
+        </View>
+        <View style={styles.right}>{right}</View>
       </View>
-      <View style={styles.middle}>
-        {title !== undefined && (
-          <Text variant="heading" centred>
-            {title}
-          </Text>
-        )}
-      </View>
-      <View style={styles.right}>{right}</View>
-    </View>
+    </MaxTextScale>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     minHeight: 60,
     padding: SPACE.s,
   },
   large: { paddingLeft: GUTTER, paddingTop: SPACE.l, minHeight: 68 },
-  middle: { flex: 1, minWidth: 140 },
-  left: { minWidth: 80, alignItems: 'flex-start' },
-  right: { minWidth: 80, marginLeft: 'auto', alignItems: 'flex-end' },
+  middle: { flex: 1 },
+  left: { minWidth: 64, alignItems: 'flex-start' },
+  right: { minWidth: 64, alignItems: 'flex-end' },
 });

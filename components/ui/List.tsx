@@ -1,18 +1,17 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { GUTTER, SPACE } from '@/constants/layout';
 
-/** Left on, FlashList would hide a row that arrives at the top, such as a newly overdue one. */
-const KEEP_SCROLL_OFFSET = { disabled: true };
-
-/** A list that mounts only the rows in view. */
-export function List<Item>(props: FlashListProps<Item>): ReactNode {
+/**
+ * A list that mounts only the rows near the screen. It is not FlashList, which can crash when a list
+ * shrinks (Shopify/flash-list#2291), as Today does at every completion.
+ */
+export function List<Item>(props: FlatListProps<Item>): ReactNode {
   return (
-    <FlashList
+    <FlatList
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Gap}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      windowSize={5}
       {...props}
     />
   );

@@ -1,20 +1,16 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dismissProblem } from '@/actions/messages';
-import type { Notice } from '@/actions/store';
 import { GUTTER, SPACE } from '@/constants/layout';
 import { useAction } from '@/hooks/use-action';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useApp, useAppState } from '@/hooks/use-app';
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { Banner } from './Banner';
-
-/** The second half of a double tap must not land on an Undo that has just appeared under it. */
-const DOUBLE_TAP_MS = 600;
 
 export function ProblemBanner(): ReactNode {
   const app = useApp();
   const problem = useAppState((state) => state.problem);
-  useAnnouncement(problem?.text);
   if (!problem) return null;
   return (
     <View style={styles.inset}>
@@ -31,17 +27,12 @@ export function ProblemBanner(): ReactNode {
 export function NoticeBanner(): ReactNode {
   const run = useAction();
   const notice = useAppState((state) => state.notice);
-  const [tappable, setTappable] = useState<Notice | null>(null);
-  useAnnouncement(notice?.text);
-  useEffect(() => {
-    const timer = setTimeout(() => setTappable(notice), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [notice]);
-
+  const guard = useDoubleTapGuard(notice?.undo ? notice : null);
   if (!notice) return null;
+
   const { text, undo } = notice;
   return (
-    <View style={[styles.inset, { pointerEvents: undo && tappable === notice ? 'auto' : 'none' }]}>
+    <View style={[styles.inset, guard]}>
       <Banner
         tint="success"
         icon="check"
@@ -50,6 +41,13 @@ export function NoticeBanner(): ReactNode {
       />
     </View>
   );
+}
+
+/** Has VoiceOver read each message once, however many screens come to show it. */
+export function MessageAnnouncer(): ReactNode {
+  useAnnouncement(useAppState((state) => state.problem?.text));
+  useAnnouncement(useAppState((state) => state.notice?.text));
+  return null;
 }
 
 const styles = StyleSheet.create({

@@ -25,6 +25,9 @@ export function MinutesPicker({
   onChange,
 }: MinutesPickerProps): ReactNode {
   const { primary, line } = useColors();
+  const nudge = (by: number): void =>
+    onChange(Math.min(range.max, Math.max(range.min, minutes + by)));
+
   return (
     <View>
       <Text variant="clock" ink="primary" centred>
@@ -38,27 +41,37 @@ export function MinutesPicker({
           icon="minus"
           label="Shorter"
           disabled={minutes <= range.min}
-          onPress={() => onChange(minutes - step)}
+          onPress={() => nudge(-step)}
         />
-        <Slider
+        {/* The slider's own wrapper keeps VoiceOver's swipes from reaching it. */}
+        <View
+          accessible
           accessibilityRole="adjustable"
           accessibilityLabel={label}
           accessibilityValue={{ text: formatCount(minutes, 'minute') }}
-          minimumValue={range.min}
-          maximumValue={range.max}
-          step={step}
-          value={minutes}
-          onValueChange={(value) => onChange(Math.round(value))}
-          minimumTrackTintColor={primary}
-          maximumTrackTintColor={line}
-          thumbTintColor={primary}
-          style={styles.slider}
-        />
+          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nudge(nativeEvent.actionName === 'increment' ? 5 : -5)
+          }
+          style={styles.track}
+        >
+          <Slider
+            minimumValue={range.min}
+            maximumValue={range.max}
+            step={step}
+            value={minutes}
+            onValueChange={(value) => onChange(Math.round(value))}
+            minimumTrackTintColor={primary}
+            maximumTrackTintColor={line}
+            thumbTintColor={primary}
+            style={styles.slider}
+          />
+        </View>
         <IconButton
           icon="plus"
           label="Longer"
           disabled={minutes >= range.max}
-          onPress={() => onChange(minutes + step)}
+          onPress={() => nudge(step)}
         />
       </View>
     </View>
@@ -67,5 +80,6 @@ export function MinutesPicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  slider: { flex: 1, height: TARGET },
+  track: { flex: 1 },
+  slider: { height: TARGET },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Ink, Tone } from '@/constants/colors';
 import { SPACE } from '@/constants/layout';
 import type { IconName } from './Icon';
@@ -30,10 +30,12 @@ export function Row({
   onPress,
   children,
 }: RowProps): ReactNode {
+  // At large text sizes the accessory drops under the words, rather than squeezing them.
+  const minWidth = Math.min(100 * useWindowDimensions().fontScale, 240);
   const line = (
     <View style={styles.line}>
       <IconDisc icon={icon} tone={tone} />
-      <View style={styles.words}>
+      <View style={[styles.words, { minWidth }]}>
         <Text ink={tone === 'error' ? 'error' : 'text'}>{title}</Text>
         {caption !== undefined && (
           <Text variant="meta" ink={captionInk}>
@@ -66,6 +68,6 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.m, padding: SPACE.m },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.m },
   words: { flex: 1 },
 });

@@ -1,11 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { GUTTER, SPACE } from '@/constants/layout';
+import { useIsInTabs } from '@/hooks/use-is-in-tabs';
 import { themedStyles } from '@/hooks/use-theme';
 import { NoticeBanner, ProblemBanner } from './Messages';
+import { MaxTextScale } from './Text';
+
+/** Any larger, and what is pinned would leave the contents no room on a small phone. */
+const PINNED_TEXT_SCALE = 1.5;
 
 interface ScreenProps {
   header?: ReactNode;
@@ -20,19 +24,23 @@ interface ScreenProps {
 export function Screen({ header, children, floating, footer }: ScreenProps): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = useIsInTabs();
   return (
     <SafeAreaView edges={isAboveTabBar ? ['top'] : ['top', 'bottom']} style={styles.page}>
       {header}
-      {isFocused && <ProblemBanner />}
+      <MaxTextScale value={PINNED_TEXT_SCALE}>{isFocused && <ProblemBanner />}</MaxTextScale>
       <View style={styles.body}>
         {children}
         <View style={styles.overlay}>
-          {isFocused && <NoticeBanner />}
+          <MaxTextScale value={PINNED_TEXT_SCALE}>{isFocused && <NoticeBanner />}</MaxTextScale>
           {floating}
         </View>
       </View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <MaxTextScale value={PINNED_TEXT_SCALE}>{footer}</MaxTextScale>
+        </View>
+      )}
     </SafeAreaView>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,6 +11,8 @@ interface SheetProps {
   title: string;
   closeTitle?: string;
   right?: ReactNode;
+  /** A swipe down then leaves it open, and only its buttons close it. */
+  holdsInput?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -19,13 +22,20 @@ export function Sheet({
   title,
   closeTitle = 'Cancel',
   right,
+  holdsInput,
   onClose,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
+  const isScreenInFront = useIsFocused();
   const animationType = useReducedMotion() ? 'fade' : 'slide';
   return (
-    <Modal presentationStyle="pageSheet" animationType={animationType} onRequestClose={onClose}>
+    <Modal
+      presentationStyle="pageSheet"
+      animationType={animationType}
+      visible={isScreenInFront}
+      onRequestClose={holdsInput ? undefined : onClose}
+    >
       <SafeAreaView edges={['bottom']} onAccessibilityEscape={onClose} style={styles.page}>
         <BarHeader
           title={title}

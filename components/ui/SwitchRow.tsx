@@ -14,8 +14,9 @@ export function SwitchRow({ value, disabled, onChange, ...row }: SwitchRowProps)
   const toggle = (
     <View>
       <Switch
-        aria-label={row.title}
-        aria-disabled={disabled}
+        // A switch passes `aria-label` on as it is, and iOS never sees it.
+        accessibilityLabel={row.title}
+        accessibilityState={{ disabled }}
         value={value}
         disabled={disabled}
         onValueChange={onChange}

@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Ink } from '@/constants/colors';
 import { useColors } from '@/hooks/use-theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   ink?: Ink;
   centred?: boolean;
 }
+
+/** Caps Dynamic Type for text that cannot scroll, such as a screen's bar. */
+export const MaxTextScale = createContext<number | undefined>(undefined);
 
 /** Everything wraps at large text sizes, except clocks, which shrink to stay on one line. */
 export function Text({
@@ -20,6 +23,7 @@ export function Text({
   const color = useColors()[ink];
   return (
     <NativeText
+      maxFontSizeMultiplier={use(MaxTextScale)}
       {...VARIANT_PROPS[variant]}
       style={[variants[variant], { color }, centred && styles.centred, style]}
       {...props}

@@ -19,7 +19,7 @@ export function TextField({ label, error, ...props }: TextFieldProps): ReactNode
         {label}
       </Text>
       <TextInput
-        aria-label={label}
+        accessibilityLabel={label}
         placeholderTextColor={muted}
         selectionColor={primary}
         style={[

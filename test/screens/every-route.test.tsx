@@ -6,7 +6,7 @@ import { openScreens } from '@/test/user';
 
 /** Read from disk, so that a new screen is covered without being listed. */
 const ROUTES = (readdirSync('app', { recursive: true }) as string[])
-  .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))
+  .filter((file) => file.endsWith('.tsx') && !/_layout|native-intent/.test(file))
   .map((file) => `/${file.replace(/\(tabs\)\/|index|\.tsx/g, '')}`);
 const OPEN_TO_ALL = ['/settings', '/terms', '/privacy', '/proof/[occurrenceId]'];
 
@@ -21,15 +21,17 @@ function urlOf(route: string, phone: Phone) {
 }
 
 function expectEveryControlToBeNamed() {
-  const handlers = ['onClick', 'onChange', 'onChangeText', 'onValueChange'];
+  // A slider is reached through the adjustable view around it.
+  const handlers = ['onClick', 'onChange', 'onChangeText', 'onAccessibilityAction'];
   // iOS gives its own text fields and date pickers their roles.
   const systemRoles = ['TextInput', 'RNDateTimePicker'];
   const controls = screen.UNSAFE_root.findAll(
-    ({ type, props }) => typeof type === 'string' && handlers.some((name) => props[name]),
+    ({ type, props }) =>
+      typeof type === 'string' && type !== 'RNCSlider' && handlers.some((name) => props[name]),
   ).map(({ type, props }) => ({
     type,
     role: props.role ?? props.accessibilityRole ?? systemRoles.includes(type),
-    name: props['aria-label'] ?? props.accessibilityLabel,
+    name: props.accessibilityLabel,
   }));
 
   expect(controls).not.toEqual([]);

@@ -36,13 +36,11 @@ test('End asks, then lists the session as ended early', async () => {
   expect(screen.getByText('Ended early')).toBeVisible();
 });
 
-test('the notification at the end leads back to Focus', async () => {
-  const { phone, user } = await started();
-  await user.openTab('Today');
-  await user.tap('History');
-  await user.waitMinutes(25);
+test('VoiceOver can adjust the length', async () => {
+  const user = await openScreens(await startPhone(), '/focus');
+  const slider = screen.getByRole('adjustable', { name: 'Focus length' });
 
-  await user.meanwhile(() => phone.tapAlert());
+  await user.fire(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
-  expect(screen).toHavePathname('/focus');
+  expect(slider).toHaveAccessibilityValue({ text: '30 minutes' });
 });

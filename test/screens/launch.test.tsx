@@ -42,16 +42,16 @@ test('a screen that cannot read its rows shows an error, not an empty list', asy
 });
 
 describe('on return in another zone', () => {
-  async function returnInTokyo(url: string) {
-    const phone = await startPhone({ zone: 'Europe/London' });
+  async function returnAfterTravel(url: string) {
+    const phone = await startPhone();
     const user = await openScreens(phone, url);
-    await phone.travelTo('Asia/Tokyo');
+    phone.iphone.device.system.isZoneStale = true;
     await user.meanwhile(phone.returnToApp);
     return { user, requests: phone.iphone.device.requests };
   }
 
   test('the JavaScript reloads once a notification tap has had time to arrive', async () => {
-    const { user, requests } = await returnInTokyo('/');
+    const { user, requests } = await returnAfterTravel('/');
     expect(requests).not.toContain('reload');
 
     await user.waitSeconds(2);
@@ -60,7 +60,7 @@ describe('on return in another zone', () => {
   });
 
   test('the reload waits for an open editor to close', async () => {
-    const { user, requests } = await returnInTokyo('/reminder-editor');
+    const { user, requests } = await returnAfterTravel('/reminder-editor');
     await user.waitSeconds(60);
     expect(requests).not.toContain('reload');
 

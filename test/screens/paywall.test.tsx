@@ -89,6 +89,17 @@ test('the Paywall appears when offline trust runs out with the app open', async 
   expect(screen.getByText("Can't reach the store, try again")).toBeVisible();
 });
 
+test('a lapse leaves an open draft on screen, and Save says what it needs', async () => {
+  const phone = await startPhone();
+  const user = await openScreens(phone, '/reminder-editor');
+  await user.type('Title', 'Half typed');
+
+  await user.meanwhile(() => phone.iphone.billing.switchTo('expired'));
+  await user.tap('Save');
+
+  expect(screen.getByText('This needs a subscription.')).toBeVisible();
+});
+
 describe('lapsed while a reminder blocks and needs proof', () => {
   async function alertTapped() {
     const phone = await startPhone({ zone: 'Europe/Athens', now: '2027-09-07T05:00Z' });
@@ -132,6 +143,14 @@ describe('lapsed while a reminder blocks and needs proof', () => {
 
     expect(phone.isBlocked('Mail')).toBe(false);
     expect(phone.current(id).dueAt).toBe('2027-09-08T18:00');
+  });
+
+  test('Settings is within reach', async () => {
+    const { user } = await alertTapped();
+
+    await user.tap('Open Settings');
+
+    expect(screen.getByText('Expired')).toBeVisible();
   });
 
   test('it can be deleted without a purchase', async () => {

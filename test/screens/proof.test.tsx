@@ -85,6 +85,7 @@ test('retaking and then cancelling leaves no photo behind', async () => {
 
   await user.tap('Retake');
   await user.tap('Cancel');
+  await user.tap('Discard');
 
   expect(phone.photoFiles()).toEqual([]);
 });

@@ -38,7 +38,7 @@ test.each([
 
 test.each([
   ['Default snooze length', 'defaultSnoozeMin'],
-  ['Default repeat interval', 'defaultAlertIntervalMin'],
+  ['Default alert interval', 'defaultAlertIntervalMin'],
 ])('"%s" survives a relaunch', async (group, setting) => {
   const phone = await startPhone();
   const user = await openScreens(phone, '/settings');

@@ -26,9 +26,20 @@ test('a template is created from the empty state', async () => {
   expect(screen.getByRole('button', { name: 'Revision. Study. 16:30' })).toBeVisible();
 });
 
+test('a name alone saves a template, and is its title too', async () => {
+  const phone = await startPhone();
+  const user = await openScreens(phone, '/template-editor');
+
+  await user.type('Template name', 'Revision');
+  await user.tap('Save');
+
+  expect(listTemplates(phone.app.db)).toMatchObject([{ name: 'Revision', title: 'Revision' }]);
+});
+
 test('Template Editor checks a title as Reminder Editor does', async () => {
   const user = await openScreens(await startPhone(), '/template-editor');
   await user.type('Template name', 'Revision');
+  await user.type('Title', ' ');
 
   await user.tap('Save');
 

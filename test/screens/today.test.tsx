@@ -87,7 +87,7 @@ describe('after the tick', () => {
     async (name) => {
       const { phone, id, user } = await ticked();
 
-      await user.tap(name);
+      await user.tapAtOnce(name);
 
       expect(phone.occurrences(id)).toMatchObject([{ state: 'completed' }, { state: 'scheduled' }]);
     },
@@ -95,7 +95,6 @@ describe('after the tick', () => {
 
   test('Undo makes it overdue again', async () => {
     const { user } = await ticked();
-    await user.waitSeconds(1);
 
     await user.tap('Undo');
 
