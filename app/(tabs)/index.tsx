@@ -30,7 +30,10 @@ export default function TodayScreen(): ReactNode {
   );
 
   return (
-    <Screen header={<TitleHeader title="Today" subtitle={date} right={history} />} floating={plus}>
+    <Screen
+      header={<TitleHeader title="Today" subtitle={date} right={history} />}
+      floating={!isEmpty && plus}
+    >
       {isEmpty ? (
         <ScrollBody>
           <StatusBanners />

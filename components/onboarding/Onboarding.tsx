@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
-import { RADIUS, SPACE } from '@/constants/layout';
+import { RADIUS, SPACE, TARGET } from '@/constants/layout';
 import { useSlowAction } from '@/hooks/use-action';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { themedStyles } from '@/hooks/use-theme';
@@ -55,7 +55,10 @@ export function Onboarding(): ReactNode {
         busy={isBusy}
         onPress={() => run(askAndMoveOn)}
       />
-      {permission && <Button title="Skip" onPress={() => run(moveOn)} />}
+      {/* Skip always has its place, or it would appear under a double tap on Continue. */}
+      <View style={styles.skip}>
+        {permission && <Button title="Skip" onPress={() => run(moveOn)} />}
+      </View>
     </>
   );
 
@@ -63,7 +66,7 @@ export function Onboarding(): ReactNode {
     <Screen header={<View style={styles.top} />} footer={footer}>
       <ScrollBody key={index}>
         <View style={styles.page}>
-          <IconDisc icon={icon} size={160} />
+          <IconDisc icon={icon} size={points ? 96 : 160} />
           <Text variant="title" centred>
             {heading}
           </Text>
@@ -84,6 +87,7 @@ export function Onboarding(): ReactNode {
 const useStyles = themedStyles((colors) => ({
   top: { height: SPACE.m },
   page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.l },
+  skip: { minHeight: TARGET },
   dots: { paddingBottom: SPACE.m },
   dot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.line },
   currentDot: { width: 24, backgroundColor: colors.primary },

@@ -31,7 +31,7 @@ export function Row({
   children,
 }: RowProps): ReactNode {
   // At large text sizes the accessory drops under the words, rather than squeezing them.
-  const minWidth = Math.min(100 * useWindowDimensions().fontScale, 240);
+  const minWidth = Math.min(88 * useWindowDimensions().fontScale, 240);
   const line = (
     <View style={styles.line}>
       <IconDisc icon={icon} tone={tone} />
