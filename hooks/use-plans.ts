@@ -3,7 +3,7 @@ import type { Plan } from '@/types/subscription';
 import { messageOf } from '@/utils/errors';
 import { useApp } from './use-app';
 
-export interface Plans {
+interface Plans {
   /** Empty while loading, and after an error. */
   plans: Plan[];
   error: string | null;

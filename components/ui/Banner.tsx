@@ -25,7 +25,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const { ground, ink } = useColors().tints[tint];
-  const maxScale = use(MaxTextScale) ?? BESIDE_BUTTONS_TEXT_SCALE;
+  const maxScale = Math.min(use(MaxTextScale), BESIDE_BUTTONS_TEXT_SCALE);
   return (
     <MaxTextScale value={maxScale}>
       <View style={[styles.banner, { backgroundColor: ground }]}>

@@ -44,7 +44,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: RADIUS.pill, paddingVertical: SPACE.s },
+  pill: { maxWidth: '100%', borderRadius: RADIUS.pill, paddingVertical: SPACE.s },
   wide: { minHeight: 56, paddingHorizontal: SPACE.xxl },
   raised: { paddingHorizontal: SPACE.l },
   quiet: { paddingHorizontal: SPACE.m },

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
   },
   large: { paddingLeft: GUTTER, paddingTop: SPACE.l, minHeight: 68 },
   middle: { flex: 1 },
-  left: { minWidth: 64, alignItems: 'flex-start' },
-  right: { minWidth: 64, alignItems: 'flex-end' },
+  left: { minWidth: 74, alignItems: 'flex-start' },
+  right: { minWidth: 74, alignItems: 'flex-end' },
 });

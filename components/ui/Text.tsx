@@ -9,8 +9,8 @@ interface TextProps extends NativeTextProps {
   centred?: boolean;
 }
 
-/** Caps Dynamic Type for text that cannot scroll, such as a screen's bar. */
-export const MaxTextScale = createContext<number | undefined>(undefined);
+/** Caps Dynamic Type where words would start to break. What cannot scroll sets a lower cap. */
+export const MaxTextScale = createContext(2.7);
 
 /** Everything wraps at large text sizes, except clocks, which shrink to stay on one line. */
 export function Text({

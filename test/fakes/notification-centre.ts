@@ -19,7 +19,7 @@ const STATUSES = {
   undetermined: AuthorizationStatus.NOT_DETERMINED,
 };
 
-export interface Ring {
+interface Ring {
   at: Date;
   notification: Notification;
 }

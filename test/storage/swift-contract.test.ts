@@ -1,4 +1,5 @@
-// The tests in test/swift decode these same files.
+// The tests in test/swift decode these same files. When the output has to change, give it a new
+// release's folder: after an update, the extensions read the old files until the app has run.
 import { readFileSync } from 'node:fs';
 import { startReleaseScene } from '@/test/release-scene';
 
