@@ -34,28 +34,20 @@ async function matchPending(alerts: AlertScheduler, orders: AlertOrder[]): Promi
     (id) => !orders.some((order) => order.occurrenceId === id),
   );
   const wrong = orders.filter((order) => !sameIds(order.ids, heldBy(order)));
-  const shrinking = wrong.filter((order) => growthOf(order) <= 0);
-  const growing = wrong.filter((order) => growthOf(order) > 0);
 
-  try {
-    await allFinished([
-      ...unwanted.map((occurrenceId) => alerts.cancel(occurrenceId)),
-      ...shrinking.map((order) => replace(alerts, order)),
-    ]);
-  } finally {
-    // Only after a failure above can there be too little room.
-    const needed = growing.reduce((sum, order) => sum + growthOf(order), 0);
-    if ((await alerts.pendingCount()) + needed <= MAX_PENDING_ALERTS) {
-      await allFinished(growing.map((order) => replace(alerts, order)));
-    }
-  }
+  await allFinished(unwanted.map((occurrenceId) => alerts.cancel(occurrenceId)));
+  for (const order of wrong.sort((a, b) => growthOf(a) - growthOf(b))) await replace(alerts, order);
 }
 
 async function replace(
   alerts: AlertScheduler,
-  { occurrenceId, runs, text }: AlertOrder,
+  { occurrenceId, ids, runs, text }: AlertOrder,
 ): Promise<void> {
   await alerts.cancel(occurrenceId);
+  // The widget can add alerts too, and past its limit iOS would drop some without a word.
+  if ((await alerts.pendingCount()) + ids.length > MAX_PENDING_ALERTS) {
+    throw new Error('iOS holds more alerts than were planned');
+  }
   for (const { startAt, intervalMin, count, period } of runs) {
     const outcome = await alerts.scheduleBatch(occurrenceId, startAt, intervalMin, count, {
       ...text,
