@@ -1,5 +1,5 @@
 import { FOCUS_ROUTE, proofRoute, reminderRoute } from '@/constants/routes';
-import { saveWaitingResponse, takeWaitingResponse } from '@/storage/waiting-response';
+import { addWaitingResponse, takeWaitingResponses } from '@/storage/waiting-responses';
 import type { AlertResponse } from '@/types/alert';
 import type { App } from './app';
 import { completeOccurrence } from './complete';
@@ -10,14 +10,15 @@ import { awaitsReload } from './zone';
 /** After travel, the response waits in storage until the app has reloaded in the new zone. */
 export function respondToAlert(app: App, response: AlertResponse): Promise<void> {
   return attempt(app, async () => {
-    if (awaitsReload(app)) await saveWaitingResponse(app.services.keyValues, response);
+    if (awaitsReload(app)) await addWaitingResponse(app.services.keyValues, response);
     else app.store.setState({ routeToOpen: actOn(app, response) });
   });
 }
 
-export async function respondToWaitingAlert(app: App): Promise<void> {
-  const response = await takeWaitingResponse(app.services.keyValues);
-  if (response) await respondToAlert(app, response);
+export async function respondToWaitingAlerts(app: App): Promise<void> {
+  for (const response of await takeWaitingResponses(app.services.keyValues)) {
+    await respondToAlert(app, response);
+  }
 }
 
 /** Returns the route to show next. */

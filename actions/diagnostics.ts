@@ -1,7 +1,8 @@
 import type { App } from './app';
 
-/** Passes the switch on. Turning it off also deletes what was recorded. */
+/** Passes the switch on, once it is known. Turning it off also deletes what was recorded. */
 export function syncDiagnostics({ services: { diagnostics }, store }: App): void {
+  if ('settings' in store.getState().failedJobs) return;
   const { diagnosticsOn } = store.getState().settings;
   diagnostics.setEnabled(diagnosticsOn);
   if (!diagnosticsOn) diagnostics.clear();

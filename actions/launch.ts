@@ -1,11 +1,11 @@
 import type { Services } from '@/services/services';
 import { migrate } from '@/storage/migrations';
-import { respondToAlert, respondToWaitingAlert } from './alert-responses';
+import { respondToAlert, respondToWaitingAlerts } from './alert-responses';
 import type { App } from './app';
 import { syncDiagnostics } from './diagnostics';
 import { runJob } from './jobs';
 import { tidyPhotos } from './photo-files';
-import { readSettings } from './settings';
+import { changeSettings, readSettings } from './settings';
 import { createAppStore } from './store';
 import { refreshEntitlement, readCachedEntitlement, watchEntitlement } from './subscription';
 import { syncRows } from './sync/rows';
@@ -33,14 +33,14 @@ export async function launch(services: Services): Promise<App> {
 
 /** Does again all that a launch does, for the Retry on a failed job's banner. */
 export async function retryJobs(app: App): Promise<void> {
-  await runJob(app, 'settings', readSettings);
+  await runJob(app, 'settings', () => changeSettings(app, {}));
   await sync(app);
   await runLaunchJobs(app);
 }
 
 async function runLaunchJobs(app: App): Promise<void> {
   await Promise.all([
-    runJob(app, 'waitingAlert', respondToWaitingAlert),
+    runJob(app, 'waitingAlert', respondToWaitingAlerts),
     runJob(app, 'subscription', refreshEntitlement),
     runJob(app, 'diagnostics', syncDiagnostics),
     runJob(app, 'photos', tidyPhotos),

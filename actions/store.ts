@@ -67,7 +67,7 @@ export interface State {
   routeToOpen: string | null;
   /** Set after travel, when only a reload gives `Date` the new zone. */
   wantsReload: boolean;
-  /** How many editors and Proof Captures are open. */
+  /** How many views with unsaved input are open. */
   openDrafts: number;
 }
 

@@ -1,8 +1,9 @@
 import { MAX_TEMPLATES } from '@/constants/limits';
 import { reminderFromTemplate, templateFromReminder } from '@/rules/drafts';
+import { isTwin } from '@/rules/edits';
 import { validated } from '@/rules/schemas/basics';
 import { templateSchema } from '@/rules/schemas/reminder';
-import { fromWallTime, timeOfDayOf } from '@/rules/time';
+import { fromWallTime } from '@/rules/time';
 import { countTemplates, findTemplate, removeTemplate, saveTemplate } from '@/storage/templates';
 import type { ReminderFields } from '@/types/reminder';
 import type { Template, TemplateFields } from '@/types/template';
@@ -55,17 +56,13 @@ export function deleteTemplate(app: App, id: string): void {
 /** Creates the template's reminder for the next matching time. A second tap adds no twin. */
 export function createFromTemplate(app: App, id: string): void {
   const fields = reminderFromTemplate(requireTemplate(app, id), app.services.clock.now());
-  const twin = app.store.getState().reminders.find(({ reminder, current }) => {
-    const isSameJob = reminder.templateId === id && reminder.title === fields.title;
-    const repeatsThen =
-      reminder.repeatRule && timeOfDayOf(current.dueAt) === timeOfDayOf(fields.dueAt);
-    return isSameJob && (repeatsThen || current.dueAt === fields.dueAt);
-  });
+  const twin = app.store
+    .getState()
+    .reminders.find((open) => open.reminder.templateId === id && isTwin(open, fields));
 
   if (twin) {
-    showNotice(app, {
-      text: `Already set for ${describeTime(app, fromWallTime(twin.current.dueAt))}`,
-    });
+    const dueAt = fromWallTime((twin.next ?? twin.current).dueAt);
+    showNotice(app, { text: `Already set for ${describeTime(app, dueAt)}` });
   } else {
     createReminder(app, fields, id);
   }

@@ -10,6 +10,11 @@ const TAP_ARRIVAL_SECONDS = 2;
  */
 export function awaitsReload({ services: { clock, device }, store }: App): boolean {
   if (!device.isZoneStale()) return false;
+  if (store.getState().openDrafts > 0) {
+    const text =
+      'Your time zone has changed. Finish or cancel this, so that alerts and blocks can catch up.';
+    store.setState({ problem: { text } });
+  }
   clock.at(addSeconds(clock.now(), TAP_ARRIVAL_SECONDS), () =>
     store.setState({ wantsReload: true }),
   );

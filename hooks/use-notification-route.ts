@@ -16,11 +16,14 @@ export function useNotificationRoute(): void {
     store.setState({ routeToOpen: null });
     const { reminders, openDrafts } = store.getState();
     if (isAlreadyThere(routeToOpen, pathname, reminders)) return;
-    if (isOverTabs && routeToOpen === FOCUS_ROUTE) return router.dismissTo(routeToOpen);
 
     // Alerts keep coming, so each takes the place of what is open, unless a draft would be lost.
-    if (isOverTabs && openDrafts === 0) router.dismissAll();
-    router.navigate(routeToOpen);
+    if (isOverTabs && routeToOpen === FOCUS_ROUTE) {
+      if (openDrafts === 0) router.dismissTo(routeToOpen);
+    } else {
+      if (isOverTabs && openDrafts === 0) router.dismissAll();
+      router.navigate(routeToOpen);
+    }
   }, [routeToOpen, pathname, isOverTabs, store]);
 }
 

@@ -4,6 +4,7 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useOpenDraft } from '@/hooks/use-draft-guard';
 import type { SelectionCounts } from '@/types/app-set';
 import { messageOf } from '@/utils/errors';
 import { formatSelection } from '@/utils/format';
@@ -20,6 +21,7 @@ interface NameSheetProps {
 export function NameSheet({ title, name, counts, onSave, onClose }: NameSheetProps): ReactNode {
   const [typed, setTyped] = useState(name);
   const [error, setError] = useState<string>();
+  useOpenDraft();
 
   function save(): void {
     try {

@@ -6,7 +6,7 @@ import { useApp } from '@/hooks/use-app';
 import { nextDueTime } from '@/rules/repeats';
 import { dayOf, timeOfDayOf, wallTimeOn } from '@/rules/time';
 import type { ReminderFields } from '@/types/reminder';
-import type { TimeOfDay } from '@/types/time';
+import type { TimeOfDay, WallTime } from '@/types/time';
 import { Field } from './Field';
 import { DateRow, TimeRow } from './TimeRows';
 
@@ -19,20 +19,25 @@ export function DueField({ isNew }: { isNew: boolean }): ReactNode {
   const time = timeOfDayOf(field.value);
 
   /** A weekly repeat on just the date's own weekday moves with the date. */
-  function changeDay(newDay: Date): void {
+  function change(dueAt: WallTime): void {
     const rule = getValues('repeatRule');
     if (rule?.kind === 'weekly' && rule.daysOfWeek.every((weekday) => weekday === day.getDay())) {
-      setValue('repeatRule', { kind: 'weekly', daysOfWeek: [newDay.getDay()] });
+      setValue('repeatRule', { kind: 'weekly', daysOfWeek: [dayOf(dueAt).getDay()] });
     }
-    setDateChosen(true);
-    field.onChange(wallTimeOn(newDay, time));
+    field.onChange(dueAt);
   }
 
-  /** Until a date is chosen, a time means its next occurrence, as on an alarm clock. */
+  function changeDay(newDay: Date): void {
+    setDateChosen(true);
+    change(wallTimeOn(newDay, time));
+  }
+
+  /** Until a date or a weekday is chosen, a time means its next occurrence, as on an alarm clock. */
   function changeTime(newTime: TimeOfDay): void {
     const now = clock.now();
-    field.onChange(
-      isDateChosen
+    const keepsDay = isDateChosen || getValues('repeatRule')?.kind === 'weekly';
+    change(
+      keepsDay
         ? wallTimeOn(day, newTime)
         : nextDueTime({ kind: 'daily' }, wallTimeOn(now, newTime), now),
     );

@@ -48,3 +48,13 @@ test('a tick in the moment before the reload is refused', async () => {
 
   await expect(phone.complete(id)).rejects.toThrow('new time zone');
 });
+
+test('a later tap does not take the place of a Done that is waiting', async () => {
+  const { phone, id, reload } = await landedWithAppAlive();
+
+  await phone.tapAlert(id, 'done');
+  await phone.tapAlert(id);
+  await reload();
+
+  expect(phone.occurrences(id)[0].state).toBe('completed');
+});

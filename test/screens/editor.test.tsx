@@ -59,6 +59,7 @@ test('a weekly repeat follows a date that is chosen afterwards', async () => {
   const { user, saved } = await newReminder();
 
   await user.tap('Weekly', 'radio');
+  await user.pick('Time', '2026-01-15T07:00');
   await user.pick('Date', '2027-02-05T12:00');
   await user.tap('Save');
 

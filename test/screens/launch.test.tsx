@@ -59,6 +59,12 @@ describe('on return in another zone', () => {
     expect(requests).toContain('reload');
   });
 
+  test('an open editor says that it is holding things up', async () => {
+    await returnAfterTravel('/reminder-editor');
+
+    expect(screen.getByText(/Your time zone has changed/)).toBeVisible();
+  });
+
   test('the reload waits for an open editor to close', async () => {
     const { user, requests } = await returnAfterTravel('/reminder-editor');
     await user.waitSeconds(60);

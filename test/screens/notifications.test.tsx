@@ -37,6 +37,17 @@ test('a draft survives tapping an alert', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Half typed');
 });
 
+test('apps picked for a new set survive tapping an alert', async () => {
+  const { phone, id } = await withOverdueReminder();
+  const user = await openScreens(phone, '/app-sets');
+  await user.tap('Create');
+
+  await user.meanwhile(() => phone.tapAlert(id));
+  await user.tap('Back');
+
+  expect(screen.getByText('Name this set')).toBeVisible();
+});
+
 test('deleting the tapped reminder returns to the draft beneath', async () => {
   const { phone, id } = await withOverdueReminder();
   const user = await openScreens(phone, '/reminder-editor');

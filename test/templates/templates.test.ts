@@ -1,4 +1,5 @@
-import { createFromTemplate, deleteTemplate } from '@/actions/templates';
+import { createFromTemplate, deleteTemplate, editTemplate } from '@/actions/templates';
+import { findTemplate } from '@/storage/templates';
 import { startPhone } from '@/test/phone';
 import { numbered } from '@/test/scenes';
 import type { TemplateFields } from '@/types/template';
@@ -70,4 +71,16 @@ test('Use adds no twin of a repeat that is overdue', async () => {
   await phone.act((app) => createFromTemplate(app, templateId));
 
   expect(phone.state().reminders).toHaveLength(1);
+});
+
+test('Use sets a template again once its days have been changed', async () => {
+  const { phone, templateId } = await usedOnFridayAt2000({ repeatRule: { kind: 'weekdays' } });
+  const template = findTemplate(phone.app.db, templateId)!;
+
+  await phone.act((app) =>
+    editTemplate(app, templateId, { ...template, repeatRule: { kind: 'weekly', daysOfWeek: [0] } }),
+  );
+  await phone.act((app) => createFromTemplate(app, templateId));
+
+  expect(phone.state().reminders).toHaveLength(2);
 });
