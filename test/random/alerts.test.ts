@@ -18,6 +18,7 @@ function afterEveryStep(check) {
         .filter(({ occurrenceId }) => occurrenceId);
       check({ phone, open, since, rings });
     }
+    phone.sqlite.close();
   });
   return fc.assert(property, seeded(40));
 }

@@ -24,6 +24,7 @@ test('an app is blocked exactly when an overdue reminder or a focus session hold
       await phone.leaveClosedUntil(new Date(time));
       check();
     }
+    phone.sqlite.close();
   });
   return fc.assert(property, seeded(100));
 });
