@@ -15,8 +15,8 @@ const LAYERS = [
 const WITHOUT_REACT = ['actions', 'storage', 'rules', 'utils'];
 
 const standIns = {
-  regex: '^(@|\\.)/(dev|test|bench)/',
-  message: 'The app must build with dev/, test/ and bench/ deleted.',
+  regex: '^(@|\\.)/(dev|test)/',
+  message: 'The app must build with dev/ and test/ deleted.',
 };
 const entryPoints = {
   regex: '^@/(index|Dogged|iphone-services)$|-adapter$',
@@ -51,7 +51,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['test/**', 'bench/**'],
+    ignores: ['test/**'],
     rules: {
       'no-console': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
@@ -60,7 +60,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['services/clock/**', 'dev/**', 'test/**', 'bench/**'],
+    ignores: ['services/clock/**', 'dev/**', 'test/**'],
     rules: {
       'no-restricted-syntax': [
         'error',

@@ -27,8 +27,8 @@ test('the iPhone bundle holds the screens', () => {
   assert.ok(sources.includes('/app/(tabs)/index.tsx'));
 });
 
-test('the iPhone bundle holds nothing from dev/, test/ or bench/, and no browser library', () => {
-  const standIn = /^\/(dev|test|bench)\/|node_modules\/(sql\.js|react-native-web)\//;
+test('the iPhone bundle holds nothing from dev/ or test/, and no browser library', () => {
+  const standIn = /^\/(dev|test)\/|node_modules\/(sql\.js|react-native-web)\//;
 
   assert.deepEqual(
     sources.filter((source) => standIn.test(source)),
