@@ -14,6 +14,8 @@ import { alertAt } from './triggers';
 
 const ALL = MAX_PENDING_ALERTS;
 const HALF = MAX_PENDING_ALERTS / 2;
+/** Up to this many reminders, giving each a place costs hardly any follow-up alerts. */
+const SHORT_LIST = 20;
 
 type AlertsOf = (open: OpenReminder) => Alert[];
 
@@ -60,7 +62,7 @@ export function planAlerts(
   fill(HALF, near, nth(3));
   fill(ALL, contenders, dueWithin(3));
   fill(HALF, contenders, dueWithin(7));
-  fill(HALF, contenders, nth(1));
+  fill(reminders.length <= SHORT_LIST ? ALL : HALF, contenders, nth(1));
   fill(ALL, contenders, (open) => batchOf(open, now));
   return places.byOccurrence;
 }

@@ -119,6 +119,15 @@ test("sixty due times five days off do not thin out an overdue reminder's alerts
   expect(phone.pendingAlerts(id)).toHaveLength(12);
 });
 
+test("in a short list, a distant reminder's first alert comes before anyone's fourth", async () => {
+  const phone = await startPhone({ now: '2027-02-01T08:00Z' });
+  await seedReminders(phone, 12, () => ({ repeatRule: DAILY, alertIntervalMin: 1 }));
+
+  const id = await phone.addReminder({ dueAt: '2027-02-06T12:00' });
+
+  expect(await phone.nextRing(id)).toEqual(new Date('2027-02-06T12:00Z'));
+});
+
 test('the end of a focus session gets a place before any reminder', async () => {
   const phone = await startPhone();
   await seedReminders(phone, 100, () => ({ dueAt: '2027-02-01T08:30' }));
