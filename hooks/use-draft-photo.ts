@@ -8,8 +8,7 @@ import { useCameraAccess } from './use-camera-access';
 
 interface DraftPhotoState {
   draft: DraftPhoto | null;
-  /** Why the last try gave no photo. */
-  setback: 'denied' | 'cancelled' | null;
+  isCameraDenied: boolean;
   take(source: ProofSource): Promise<void>;
 }
 
@@ -18,15 +17,15 @@ export function useDraftPhoto(occurrenceId: string): DraftPhotoState {
   const app = useApp();
   const [run] = useSlowAction();
   const [draft, setDraft] = useState<DraftPhoto | null>(null);
-  const [setback, setSetback] = useState<DraftPhotoState['setback']>(null);
-  const isNowAllowed = useCameraAccess() === 'granted' && setback === 'denied';
+  const [isCameraDenied, setCameraDenied] = useState(false);
+  const isNowAllowed = useCameraAccess() === 'granted' && isCameraDenied;
 
   const take = useCallback(
     (source: ProofSource) =>
       run(async () => {
         const outcome = await takePhoto(app, occurrenceId, source);
         if (typeof outcome !== 'string') setDraft(outcome);
-        if (source === 'camera') setSetback(typeof outcome === 'string' ? outcome : null);
+        if (source === 'camera') setCameraDenied(outcome === 'denied');
       }),
     [app, occurrenceId, run],
   );
@@ -41,5 +40,5 @@ export function useDraftPhoto(occurrenceId: string): DraftPhotoState {
     if (draft) return () => discardDraft(app, draft);
   }, [app, draft]);
 
-  return { draft, setback, take };
+  return { draft, isCameraDenied, take };
 }

@@ -23,7 +23,7 @@ import type { OpenReminder } from '@/types/reminder';
 export function ProofCapture({ open: { reminder, current } }: { open: OpenReminder }): ReactNode {
   const styles = useStyles();
   const [run, isBusy] = useSlowAction();
-  const { draft, setback, take } = useDraftPhoto(current.id);
+  const { draft, isCameraDenied, take } = useDraftPhoto(current.id);
   const [isSubmitted, setSubmitted] = useState(false);
   const canSnooze = useClock((now) => hasComeDue(current, now));
   const windowHeight = useWindowDimensions().height;
@@ -43,10 +43,9 @@ export function ProofCapture({ open: { reminder, current } }: { open: OpenRemind
       setSubmitted(true);
     });
 
-  const camera =
-    setback === 'denied'
-      ? { title: 'Open Settings', onPress: () => run((app) => app.services.device.openSettings()) }
-      : { title: draft ? 'Retake' : 'Take photo', onPress: () => take('camera') };
+  const camera = isCameraDenied
+    ? { title: 'Open Settings', onPress: () => run((app) => app.services.device.openSettings()) }
+    : { title: draft ? 'Retake' : 'Take photo', onPress: () => take('camera') };
 
   const footer = (
     <>
@@ -99,7 +98,7 @@ export function ProofCapture({ open: { reminder, current } }: { open: OpenRemind
             />
           </View>
         ) : (
-          <NoPhoto isDenied={setback === 'denied'} />
+          <NoPhoto isDenied={isCameraDenied} />
         )}
       </ScrollBody>
     </Screen>
