@@ -6,8 +6,8 @@ import { Countdown } from '@/components/detail/Countdown';
 import { DetailActions } from '@/components/detail/DetailActions';
 import { LatestProofs } from '@/components/detail/LatestProofs';
 import { NextAlertRow } from '@/components/detail/NextAlertRow';
-import { MissedBadge } from '@/components/reminders/MissedBadge';
 import { StateBadge } from '@/components/reminders/StateBadge';
+import { describeMissed } from '@/components/reminders/words';
 import { Missing } from '@/components/shell/Missing';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -19,15 +19,18 @@ import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { Wrap } from '@/components/ui/Wrap';
 import { SPACE } from '@/constants/layout';
+import { useAppState } from '@/hooks/use-app';
 import { useShownReminder } from '@/hooks/use-shown-reminder';
 
 export default function ReminderDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const shown = useShownReminder(id);
+  const now = useAppState((state) => state.now);
   if (!shown) return <Missing heading="This reminder is gone" text="It has been deleted." />;
 
   const { reminder, current } = shown;
   const isOpen = current.state !== 'completed';
+  const missed = describeMissed(shown, now);
   const edit = (
     <Button
       title="Edit"
@@ -44,7 +47,7 @@ export default function ReminderDetailScreen(): ReactNode {
         <View style={styles.hero}>
           <Wrap centred>
             <StateBadge occurrence={current} />
-            <MissedBadge open={shown} />
+            {missed !== null && <Badge tint="error" text={missed} />}
             {isOpen && reminder.requireProof && <Badge tint="primary" text="Needs a photo" />}
           </Wrap>
           <Text variant="title" centred>

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { canBlock } from '@/actions/store';
-import { MissedBadge } from '@/components/reminders/MissedBadge';
 import { OptionIcons } from '@/components/reminders/OptionIcons';
 import { StateBadge } from '@/components/reminders/StateBadge';
 import { WeekdayDots } from '@/components/reminders/WeekdayDots';
@@ -42,6 +41,7 @@ export function ReminderRow({ open }: { open: OpenReminder }): ReactNode {
 
   const isDone = current.state === 'completed';
   const due = capitalize(formats.dayAndTime(fromWallTime(current.dueAt)));
+  const missed = describeMissed(open, now);
   const complete = (): Promise<void> => run(() => actions.complete(current));
   const remove = (): Promise<void> => run(() => actions.remove(reminder));
 
@@ -49,7 +49,7 @@ export function ReminderRow({ open }: { open: OpenReminder }): ReactNode {
     reminder.title,
     describeState(current, formats),
     due,
-    describeMissed(open, now),
+    missed,
     reminder.repeatRule && describeRepeat(reminder.repeatRule),
     reminder.requireProof && 'Needs a photo',
     isBlocking && 'Blocking apps',
@@ -84,7 +84,7 @@ export function ReminderRow({ open }: { open: OpenReminder }): ReactNode {
         </Wrap>
         <Wrap>
           <StateBadge occurrence={current} />
-          <MissedBadge open={open} />
+          {missed !== null && <Badge tint="error" text={missed} />}
           {isBlocking && <Badge tint="error" text="Blocking apps" />}
           <WeekdayDots rule={reminder.repeatRule} />
         </Wrap>
